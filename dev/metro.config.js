@@ -1,0 +1,7 @@
+const path = require('node:path');
+
+const config = require('../scripts/createMetroConfig')(__dirname);
+
+config.watchFolders.push(path.dirname(__dirname));
+
+module.exports = config;

@@ -1,0 +1,41 @@
+const transformIgnorePatterns = [
+  '/node_modules/(?!(@?react-native|@?expo|standard-navigation|react-redux|@reduxjs|immer|@shopify|@gorhom|three|reanimated-))',
+  '/node_modules/react-native-worklets/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+const moduleNameMapper = {
+  '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+  '^lucide-react-native/icons/(.*)$':
+    '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+};
+
+/** Screens and phone adapters (`*.test.tsx`) run under each phone preset. */
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    transformIgnorePatterns,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      '^react-native-reanimated/mock$': '<rootDir>/test/actualReanimated.js',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupPhonePreset.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.[jt]s$': '<rootDir>/test/esbuildTransformer.js' },
+      transformIgnorePatterns,
+      moduleNameMapper,
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
