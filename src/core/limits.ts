@@ -1,0 +1,30 @@
+import { CodedError } from './CodedError';
+
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  pngFileBytes: 16 * BYTES_PER_MEGABYTE,
+  packArchiveBytes: 64 * BYTES_PER_MEGABYTE,
+  packEntryCount: 1000,
+  inflatedFileBytes: 16 * BYTES_PER_MEGABYTE,
+  inflatedTotalBytes: 256 * BYTES_PER_MEGABYTE,
+  librarySkinCount: 50_000,
+} as const;
+
+export type LimitName = keyof typeof LIMITS;
+
+export class LimitExceededError extends CodedError<'LIMIT_EXCEEDED'> {
+  readonly limitName: LimitName;
+
+  constructor(limitName: LimitName, actual: number) {
+    super(
+      'LIMIT_EXCEEDED',
+      `${limitName} must be at most ${LIMITS[limitName]}, received ${actual}`,
+    );
+    this.limitName = limitName;
+  }
+}
+
+export function assertWithinLimit(limitName: LimitName, actual: number): void {
+  if (actual > LIMITS[limitName]) throw new LimitExceededError(limitName, actual);
+}

@@ -1,0 +1,58 @@
+import { Buffer } from 'buffer';
+
+// The browser entry also runs on Hermes. The Node entry sometimes accepts missing rows.
+import { PNG } from 'pngjs/browser';
+
+import { type ImageSize, InvalidPngError, readPngDimensions, scanPngChunks } from './pngChunks';
+
+const MAX_PIXEL_COUNT = 2048 * 2048;
+/** Twice the size of 16-bit RGBA. The decoder inflates all of the data, so this bounds memory. */
+const MAX_COMPRESSED_BYTES_PER_PIXEL = 16;
+const MIN_COMPRESSED_LIMIT_BYTES = 64 * 1024;
+
+/** An image with 8-bit RGBA `pixels` in row-major order. */
+export interface RgbaImage extends ImageSize {
+  pixels: Uint8Array;
+}
+
+function wrapInBuffer(bytes: Uint8Array): Buffer {
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+/**
+ * Decodes any color type, bit depth and interlace mode. Gamma, color profiles and bytes after IEND
+ * are ignored. Throws `INVALID_PNG`.
+ */
+export function decodePng(bytes: Uint8Array): RgbaImage {
+  const { width, height } = readPngDimensions(bytes);
+  const pixelCount = width * height;
+  if (pixelCount > MAX_PIXEL_COUNT) {
+    throw new InvalidPngError(
+      `pixelCount must be at most ${MAX_PIXEL_COUNT}, received ${pixelCount}`,
+    );
+  }
+  const { compressedByteLength, endOffset } = scanPngChunks(bytes);
+  const maxByteLength = Math.max(
+    MIN_COMPRESSED_LIMIT_BYTES,
+    pixelCount * MAX_COMPRESSED_BYTES_PER_PIXEL,
+  );
+  if (compressedByteLength > maxByteLength) {
+    throw new InvalidPngError(
+      `IDAT length must be at most ${maxByteLength}, received ${compressedByteLength}`,
+    );
+  }
+  try {
+    const { data } = PNG.sync.read(wrapInBuffer(bytes.subarray(0, endOffset)));
+    return { width, height, pixels: new Uint8Array(data) };
+  } catch (cause) {
+    throw new InvalidPngError(`PNG decoding failed: ${String(cause)}`, { cause });
+  }
+}
+
+/** Encodes 8-bit RGBA. Row filters are off: they are slow and do not shrink pixel art. */
+export function encodePng({ width, height, pixels }: RgbaImage): Uint8Array {
+  const image = { width, height, data: wrapInBuffer(pixels) } as PNG;
+  return new Uint8Array(
+    PNG.sync.write(image, { filterType: 0, deflateLevel: 1, deflateStrategy: 0 }),
+  );
+}
