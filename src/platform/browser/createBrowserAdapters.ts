@@ -1,0 +1,4 @@
+import { appLifecycle } from '../appLifecycle';
+export function createBrowserAdapters(): any {
+  return { appLifecycle, connectivity: { subscribeToReconnect: () => () => {} } };
+}

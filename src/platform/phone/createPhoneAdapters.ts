@@ -1,0 +1,1 @@
+export { createBrowserAdapters as createPhoneAdapters } from '../browser/createBrowserAdapters';

@@ -1,0 +1,7 @@
+import type { Database } from './database';
+
+export interface EditHistoryRepository {}
+
+export function createEditHistoryRepository(database: Database): EditHistoryRepository {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Database } from './database';
+
+export interface ThumbnailRepository {}
+
+export function createThumbnailRepository(database: Database): ThumbnailRepository {
+  return {};
+}
