@@ -1,0 +1,26 @@
+import { expect, type Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { chooseFiles, downloadFile, type FilePayload } from './files';
+import { getButton, getSheetButton } from './locators';
+
+/** From My Skins, creates a blank skin and waits for the editor. */
+export async function createBlankSkin(page: Page) {
+  await getButton(page, 'Add skin').tap();
+  await getSheetButton(page, 'New Blank').tap();
+  await expect(page.getByTestId('editor-canvas')).toBeVisible();
+}
+
+/** From My Skins, imports `files`. One valid file opens the editor; several stay in the list. */
+export async function importSkins(page: Page, files: FilePayload[]) {
+  await getButton(page, 'Add skin').tap();
+  await chooseFiles(getSheetButton(page, 'Import PNG'), files);
+}
+
+/** From the editor, exports the skin and returns the file's pixels. */
+export async function exportEditorPixels(page: Page) {
+  await getButton(page, 'Export PNG').tap();
+  const { buffer } = await downloadFile(getSheetButton(page, 'Save to device'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  return new Uint8Array(PNG.sync.read(buffer).data);
+}

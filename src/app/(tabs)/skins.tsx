@@ -1,0 +1,1 @@
+export { MySkinsScreen as default } from '../../features/my-skins';

@@ -1,0 +1,1 @@
+export { PlayerLookupScreen as default } from '../features/player-lookup';

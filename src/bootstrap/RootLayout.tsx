@@ -1,0 +1,30 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { SheetHost } from '../ui/SheetHost';
+import { useTheme } from '../ui/theme';
+
+export function RootLayout(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style="light" />
+        <SheetHost>
+          {/* From iOS 26, swipe-back starts anywhere by default and would capture drags. */}
+          <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="skins/[id]" options={{ gestureEnabled: false }} />
+          </Stack>
+        </SheetHost>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,2 @@
+export { PacksScreen } from './PacksScreen';
+export { AddToPackSheet } from './AddToPackSheet';

@@ -1,0 +1,1 @@
+export { PlayerLookupScreen } from './PlayerLookupScreen';

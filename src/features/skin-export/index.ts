@@ -1,0 +1,1 @@
+export { ExportSkinSheet } from './ExportSkinSheet';

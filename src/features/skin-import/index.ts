@@ -1,0 +1,2 @@
+export { readSkinFiles } from './readSkinFiles';
+export { useImportReport } from './useImportReport';

@@ -1,0 +1,27 @@
+import type { ProgressListener } from '../../core/progress';
+import { type DecodedSkin, decodeSkinPng } from '../../core/skin/skinPng';
+import type { InputFile } from '../../platform/types';
+
+export interface SkinFileResults {
+  /** `name` is the file name without its extension. */
+  skins: (DecodedSkin & { name: string })[];
+  failures: { fileName: string; error: unknown }[];
+}
+
+/** Decodes each file on its own, so that a bad file does not stop the others. */
+export async function readSkinFiles(
+  files: InputFile[],
+  onProgress: ProgressListener,
+): Promise<SkinFileResults> {
+  const results: SkinFileResults = { skins: [], failures: [] };
+  for (const [index, file] of files.entries()) {
+    try {
+      const skin = decodeSkinPng(await file.readBytes('pngFileBytes'));
+      results.skins.push({ ...skin, name: file.name.replace(/(\.(png|jpe?g))+$/i, '') });
+    } catch (error) {
+      results.failures.push({ fileName: file.name, error });
+    }
+    await onProgress({ completedCount: index + 1, totalCount: files.length });
+  }
+  return results;
+}

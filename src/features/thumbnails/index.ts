@@ -1,0 +1,2 @@
+export { SkinThumbnail } from './SkinThumbnail';
+export { TextureThumbnail } from './TextureThumbnail';

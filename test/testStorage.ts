@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
+import initSqlJs from 'sql.js';
+
+import type { SqlExecutor } from '../src/storage/database';
+import { openStorage } from '../src/storage/openStorage';
+
+/** Opens a real, in-memory SQLite database. */
+export async function openTestConnection(): Promise<SqlExecutor> {
+  const database = new (await initSqlJs()).Database();
+  return {
+    async execute(sql, parameters = []) {
+      const statement = database.prepare(sql, parameters);
+      try {
+        const rows = [];
+        while (statement.step()) rows.push(statement.getAsObject());
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+  };
+}
+
+export async function openTestStorage() {
+  const connection = await openTestConnection();
+  return { connection, ...(await openStorage(connection, randomUUID)) };
+}
