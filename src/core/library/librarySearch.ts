@@ -1,0 +1,91 @@
+import type { LibrarySkin } from '../contracts/librarySkin';
+import { normalizeSearchText } from '../text/normalization';
+
+export interface LibraryTag {
+  /** Equal for spellings that differ only in case, accents or spaces. */
+  key: string;
+  label: string;
+  skinCount: number;
+}
+
+interface SearchRecord {
+  skin: LibrarySkin;
+  titleText: string;
+  /** The title and the tags. */
+  fullText: string;
+  tagKeys: string[];
+}
+
+export interface SearchIndex {
+  records: SearchRecord[];
+  /** Most frequent first. */
+  tags: LibraryTag[];
+}
+
+export interface LibraryQuery {
+  searchText: string;
+  tagKey: string | null;
+}
+
+/** iOS keyboards type a typographic apostrophe by default. */
+function createSearchKey(text: string): string {
+  return normalizeSearchText(text).replace(/[‘’]/g, "'");
+}
+
+/** Normalizes all text once, so that a keystroke costs only substring comparisons. */
+export function createSearchIndex(skins: readonly LibrarySkin[]): SearchIndex {
+  const tagsByKey = new Map<string, LibraryTag>();
+  const tagsByLabel = new Map<string, LibraryTag>();
+
+  function registerTag(label: string): LibraryTag {
+    const key = createSearchKey(label);
+    const tag = tagsByKey.get(key) ?? { key, label, skinCount: 0 };
+    tagsByKey.set(key, tag);
+    tagsByLabel.set(label, tag);
+    return tag;
+  }
+
+  const records = skins.map((skin) => {
+    const tagKeys: string[] = [];
+    for (const label of skin.tags) {
+      const tag = tagsByLabel.get(label) ?? registerTag(label);
+      if (tagKeys.includes(tag.key)) continue;
+      tagKeys.push(tag.key);
+      tag.skinCount++;
+    }
+    const titleText = createSearchKey(skin.title);
+    return { skin, titleText, fullText: `${titleText} ${tagKeys.join(' ')}`, tagKeys };
+  });
+
+  tagsByKey.delete('');
+  const tags = Array.from(tagsByKey.values()).sort(
+    (first, second) => second.skinCount - first.skinCount || (first.key < second.key ? -1 : 1),
+  );
+  return { records, tags };
+}
+
+function containsAllWords(text: string, words: string[]): boolean {
+  for (let index = 0; index < words.length; index++) {
+    if (!text.includes(words[index])) return false;
+  }
+  return true;
+}
+
+/**
+ * Returns the skins that have the tag `tagKey` and whose title and tags together contain every
+ * word of `searchText`. Skins that match by title alone come first.
+ */
+export function searchLibrary(
+  { records }: SearchIndex,
+  { searchText, tagKey }: LibraryQuery,
+): LibrarySkin[] {
+  const words = Array.from(new Set(createSearchKey(searchText).match(/[^ ,#]+/g)));
+  const titleMatches: LibrarySkin[] = [];
+  const tagMatches: LibrarySkin[] = [];
+  records.forEach((record) => {
+    if (tagKey !== null && !record.tagKeys.includes(tagKey)) return;
+    if (!containsAllWords(record.fullText, words)) return;
+    (containsAllWords(record.titleText, words) ? titleMatches : tagMatches).push(record.skin);
+  });
+  return titleMatches.concat(tagMatches);
+}
