@@ -1,9 +1,18 @@
 import type { LibrarySkin } from '../core/contracts/librarySkin';
 import type { SkinModel } from '../core/skin/types';
 
+/**
+ * Reads from the backend. A location is a path from its base URL, starting with `/`, or a full URL
+ * under the base URL. Methods reject with `SourceError`.
+ */
+export interface BackendClient {
+  fetchText(location: string): Promise<string>;
+  fetchBytes(location: string): Promise<Uint8Array>;
+}
+
 /** Read-only access to the public library. Methods reject with `SourceError`. */
 export interface LibrarySource {
-  /** Returns the approved skins. Malformed items are omitted. */
+  /** Returns the approved skins. Malformed items are omitted; too many are `LIMIT_EXCEEDED`. */
   fetchIndex(): Promise<LibrarySkin[]>;
   /** Returns the PNG at a skin's `imagePath` or `thumbPath`. */
   fetchImage(path: string): Promise<Uint8Array>;
