@@ -1,6 +1,7 @@
 /* global print */
 // The globals that React Native and Expo provide on a phone and hermes-engine-cli lacks.
 import { Buffer } from 'buffer';
+
 import { TextDecoder } from 'expo/src/winter/TextDecoder';
 
 globalThis.global = globalThis;

@@ -28,6 +28,7 @@ const LIGHT_COLORS = {
   onInverse: '#F1F4EE',
   inverseAccent: '#FFAB6B',
   scrim: 'rgba(8, 20, 16, 0.55)',
+  swatchEdge: 'rgba(0, 0, 0, 0.18)',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -60,6 +61,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   onInverse: '#12261F',
   inverseAccent: '#A34200',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  swatchEdge: 'rgba(255, 255, 255, 0.22)',
 };
 
 export interface Theme {

@@ -1,0 +1,6 @@
+export { BodyPartsControl } from './body-parts/BodyPartsControl';
+export { ColorSheet } from './color/ColorSheet';
+export { ColorSwatch } from './color/ColorSwatch';
+export { ReferencePanel } from './reference/ReferencePanel';
+export { useReferenceImage } from './reference/useReferenceImage';
+export { SKIN_EDIT_MENU_ITEMS, type SkinEditId, SkinEditSheet } from './skin-edits/SkinEditSheet';
