@@ -45,6 +45,10 @@ const RENDERING_PACKAGES = {
   regex: '^(three|expo-gl)(/|$)',
   message: 'Only src/rendering imports three and expo-gl.',
 };
+const PHONE_PACKAGES = {
+  regex: '^expo-(file-system|media-library|sharing|intent-launcher|image-picker|haptics)$',
+  message: 'Only src/platform/phone imports modules that fail in the browser.',
+};
 const ICON_BARREL = {
   regex: '^lucide-react-native$',
   allowTypeImports: true,
@@ -99,8 +103,9 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/**/*.{ts,tsx}', 'dev/*.{ts,tsx}'], ignores: TEST_FILES, rules: hermesRules },
-  restrictImports(['src/**/*.{ts,tsx}'], [RENDERING_PACKAGES, ICON_BARREL]),
-  restrictImports(['src/rendering/**/*.{ts,tsx}'], [ICON_BARREL]),
+  restrictImports(['src/**/*.{ts,tsx}'], [RENDERING_PACKAGES, PHONE_PACKAGES, ICON_BARREL]),
+  restrictImports(['src/platform/phone/**/*.ts'], [RENDERING_PACKAGES]),
+  restrictImports(['src/rendering/**/*.{ts,tsx}'], [PHONE_PACKAGES, ICON_BARREL]),
   restrictImports(
     ['src/services/**/*.{ts,tsx}'],
     [

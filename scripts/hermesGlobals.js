@@ -1,4 +1,3 @@
-/* global print */
 // The globals that React Native and Expo provide on a phone and hermes-engine-cli lacks.
 import { Buffer } from 'buffer';
 

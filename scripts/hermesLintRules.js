@@ -6,12 +6,32 @@ module.exports = {
     'error',
     ...['Buffer', 'crypto', 'Iterator'].map((name) => ({ name, message })),
   ],
+  'no-restricted-imports': [
+    'error',
+    {
+      patterns: [
+        {
+          regex: '^expo-file-system$',
+          importNamePattern: 'Async$|^create(DownloadResumable|UploadTask)$',
+          message: 'The legacy functions always throw; use File and Directory.',
+        },
+        { regex: '^expo-.*/legacy$', message: 'Use the current API.' },
+      ],
+    },
+  ],
   'no-restricted-properties': [
     'error',
     ...['toSorted', 'toBase64', 'fromBase64', 'throwIfAborted'].map((property) => ({
       property,
       message,
     })),
+    ...['saveToLibraryAsync', 'createAssetAsync'].map((property) => ({
+      property,
+      message: 'It always throws; use Asset.create.',
+    })),
+    ...['pickFileAsync', 'runAsync', 'withTransactionAsync', 'withExclusiveTransactionAsync'].map(
+      (property) => ({ property, message: 'It hides the cause of a failure.' }),
+    ),
     ...[
       'Object.groupBy',
       'Map.groupBy',

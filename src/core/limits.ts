@@ -9,6 +9,8 @@ export const LIMITS = {
   inflatedFileBytes: 16 * BYTES_PER_MEGABYTE,
   inflatedTotalBytes: 256 * BYTES_PER_MEGABYTE,
   librarySkinCount: 50_000,
+  backupArchiveBytes: 1024 * BYTES_PER_MEGABYTE,
+  backupTextureCount: 65_000,
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

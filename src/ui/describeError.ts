@@ -13,6 +13,12 @@ const DESCRIPTIONS: Record<string, ErrorDescription | undefined> = {
     title: 'Not a valid PNG',
     detail: 'The file is damaged or is another kind of picture.',
   },
+  UNREADABLE_FILE: {
+    title: 'Could not open the file',
+    detail: 'It may have been moved, or may still be downloading.',
+  },
+  INVALID_IMAGE: { title: 'Could not open the picture', detail: 'Choose a PNG or JPEG.' },
+  IMAGE_TOO_LARGE: { title: 'Picture is too large', detail: 'The limit is 52 megapixels.' },
   STORAGE_FULL: {
     title: 'Not enough space',
     detail: 'Free some space on this device, then try again.',

@@ -1,5 +1,5 @@
 import { listColorsByFrequency } from '../color/listColorsByFrequency';
-import { getPixelAlpha, getPixelColor, setPixelColor } from '../skin/pixels';
+import { getPixelAlpha, setPixelColor } from '../skin/pixels';
 import type { Color, SkinTexture } from '../skin/types';
 import { listBodyPartPixelIndices, listFaces, listLayerPixelIndices } from '../skin/uvLayout';
 
