@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { IncomingFileImporter } from '../features/skin-import';
+import { ThumbnailProvider } from '../features/thumbnails';
 import { SheetHost } from '../ui/SheetHost';
 import { useTheme } from '../ui/theme';
 
@@ -17,13 +19,16 @@ export function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="light" />
-        <SheetHost>
-          {/* From iOS 26, swipe-back starts anywhere by default and would capture drags. */}
-          <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="skins/[id]" options={{ gestureEnabled: false }} />
-          </Stack>
-        </SheetHost>
+        <ThumbnailProvider>
+          <SheetHost>
+            {/* From iOS 26, swipe-back starts anywhere by default and would capture drags. */}
+            <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="skins/[id]" options={{ gestureEnabled: false }} />
+            </Stack>
+            <IncomingFileImporter />
+          </SheetHost>
+        </ThumbnailProvider>
       </ThemeProvider>
     </GestureHandlerRootView>
   );

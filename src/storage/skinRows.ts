@@ -33,30 +33,30 @@ export function parseSkinSummary(row: SqlRow): SkinSummary {
   };
 }
 
-function requireSkinRow(rows: SqlRow[], skinId: string): SqlRow {
-  if (rows.length === 0) throw new StorageError('RECORD_NOT_FOUND', `no skin has id ${skinId}`);
-  return rows[0];
-}
-
 /** Throws `RECORD_NOT_FOUND` or `DAMAGED_RECORD`. */
 export async function selectSkin(executor: SqlExecutor, skinId: string): Promise<LocalSkin> {
-  const rows = await executor.execute(
+  const [row] = await executor.execute(
     `SELECT ${SKIN_SUMMARY_COLUMNS}, pixels FROM skins WHERE id = ?`,
     [skinId],
   );
-  const row = requireSkinRow(rows, skinId);
+  if (!row) throw new StorageError('RECORD_NOT_FOUND', `no skin has id ${skinId}`);
   return { ...parseSkinSummary(row), pixels: readPixels(row, 'pixels') };
+}
+
+/** Returns `name`, `search_name` and `sort_name`. Padding sorts "Skin 2" before "Skin 10". */
+export function createNameColumnValues(name: string): string[] {
+  const searchName = normalizeSearchText(name);
+  return [name, searchName, searchName.replace(/\d+/g, (digits) => digits.padStart(8, '0'))];
 }
 
 export async function insertSkin(transaction: SqlExecutor, skin: LocalSkin): Promise<void> {
   await transaction.execute(
-    `INSERT INTO skins
-      (id, name, search_name, model, checksum, source, source_ref, created_at, updated_at, pixels)
-    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO skins (id, name, search_name, sort_name, model, checksum, source, source_ref,
+      created_at, updated_at, pixels)
+    VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       skin.id,
-      skin.name,
-      normalizeSearchText(skin.name),
+      ...createNameColumnValues(skin.name),
       skin.model,
       skin.checksum,
       skin.source,
@@ -68,21 +68,29 @@ export async function insertSkin(transaction: SqlExecutor, skin: LocalSkin): Pro
   );
 }
 
-/** `texture.pixels` must not change until the promise settles. Throws `RECORD_NOT_FOUND`. */
+/**
+ * `texture.pixels` must not change until the promise settles. Throws `RECORD_NOT_FOUND`, or
+ * `DAMAGED_RECORD` instead of overwriting a damaged texture.
+ */
 export async function updateSkinTexture(
   transaction: SqlExecutor,
   skinId: string,
   texture: SkinTexture,
 ): Promise<void> {
   const rows = await transaction.execute(
-    'UPDATE skins SET pixels = ?, model = ?, checksum = ?, updated_at = ? WHERE id = ? RETURNING id',
+    `UPDATE skins SET pixels = ?, model = ?, checksum = ?, updated_at = ?
+    WHERE id = ? AND typeof(pixels) = 'blob' AND length(pixels) = ? AND model IN (?, ?)
+    RETURNING id`,
     [
       texture.pixels,
       texture.model,
       computeTextureChecksum(texture),
       new Date().toISOString(),
       skinId,
+      TEXTURE_BYTE_LENGTH,
+      ...SKIN_MODELS,
     ],
   );
-  requireSkinRow(rows, skinId);
+  // A save takes one statement. The row is read only to throw the reason for a failure.
+  if (rows.length === 0) await selectSkin(transaction, skinId);
 }

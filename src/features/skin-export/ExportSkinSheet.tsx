@@ -1,6 +1,29 @@
-import type { ReactElement } from 'react';
+import Download from 'lucide-react-native/icons/download';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { createExportedPixels, listUnpaintedPixelIndices } from '../../core/skin/exportedPixels';
+import { encodeSkinPng } from '../../core/skin/skinPng';
 import type { SkinTexture } from '../../core/skin/types';
+import { fillUnpaintedPixels } from '../../core/skinEdits/fillUnpaintedPixels';
+import { useServices } from '../../services/useServices';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { describeSaveOutcome } from '../../ui/describeSaveOutcome';
+import { formatCount } from '../../ui/formatting';
+import { ModelBadge } from '../../ui/ModelBadge';
+import { Sheet } from '../../ui/Sheet';
+import { useSnackbar } from '../../ui/Snackbar';
+import { Text } from '../../ui/Text';
+import { CORNER_RADIUS, SPACING } from '../../ui/theme';
+import { useTask } from '../../ui/useTask';
+import { TextureThumbnail } from '../thumbnails';
+
+const EXPORT_ACTIONS = [
+  { label: 'Share', icon: Share2, variant: 'secondary', method: 'shareFile' },
+  { label: 'Save to device', icon: Download, variant: 'primary', method: 'saveFile' },
+] as const;
 
 interface ExportSkinSheetProps {
   name: string;
@@ -11,7 +34,93 @@ interface ExportSkinSheetProps {
   onDismiss: () => void;
 }
 
-/** Shows a skin as it will be exported, with "Save to device" and "Share". It closes after either. */
-export function ExportSkinSheet(props: ExportSkinSheetProps): ReactElement | null {
-  return null;
+/**
+ * Shows a skin as it will be exported, with "Save to device" and "Share". It closes when either
+ * succeeds, and stays open after a failure so that the other can be used.
+ */
+export function ExportSkinSheet({
+  name,
+  texture,
+  onFill,
+  onDismiss,
+}: ExportSkinSheetProps): ReactElement {
+  const { fileExporter } = useServices();
+  const showSnackbar = useSnackbar();
+  const { status, runTask } = useTask();
+  const tileHeight = Math.min(240, useWindowDimensions().height * 0.28);
+  const [filledTexture, setFilledTexture] = useState<SkinTexture | null>(null);
+  const { pixels, model } = filledTexture ?? texture;
+  const exportedPixels = useMemo(() => createExportedPixels({ pixels, model }), [pixels, model]);
+  const unpaintedCount = listUnpaintedPixelIndices({ pixels, model }).length;
+
+  function fillPixels(): void {
+    const result = fillUnpaintedPixels(texture);
+    setFilledTexture(result);
+    onFill?.(result);
+  }
+
+  async function exportFile(method: 'saveFile' | 'shareFile'): Promise<void> {
+    const bytes = encodeSkinPng(pixels, model);
+    const outcome = await fileExporter[method]({ name: `${name}.png`, bytes });
+    if (outcome === 'cancelled') return;
+    onDismiss();
+    showSnackbar(describeSaveOutcome(outcome));
+  }
+
+  return (
+    <Sheet
+      title="Export PNG"
+      onDismiss={onDismiss}
+      footer={
+        <View style={styles.actions}>
+          {EXPORT_ACTIONS.map(({ method, ...action }) => (
+            <Button
+              key={method}
+              {...action}
+              isBusy={status?.label === action.label}
+              onPress={() => runTask(action.label, () => exportFile(method))}
+              style={styles.action}
+            />
+          ))}
+        </View>
+      }
+    >
+      <View style={styles.summary}>
+        <TextureThumbnail
+          texture={{ pixels: exportedPixels, model }}
+          style={[styles.tile, { height: tileHeight }]}
+        />
+        <View style={styles.details}>
+          <Text variant="title" numberOfLines={3} style={styles.name}>
+            {name}
+          </Text>
+          <ModelBadge model={model} />
+          <Text variant="caption" color="textMuted">
+            64 × 64 PNG
+          </Text>
+          {filledTexture && !onFill && (
+            <Text role="status" variant="caption" color="textMuted">
+              Filled in this file only
+            </Text>
+          )}
+        </View>
+      </View>
+      {unpaintedCount > 0 && (
+        <Banner
+          title={formatCount(unpaintedCount, 'unpainted pixel')}
+          detail="Unpainted pixels turn solid, usually black."
+          action={{ label: 'Fill', onPress: fillPixels }}
+        />
+      )}
+    </Sheet>
+  );
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  tile: { aspectRatio: 0.75, borderRadius: CORNER_RADIUS },
+  details: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
+  name: { alignSelf: 'stretch' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

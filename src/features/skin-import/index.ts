@@ -1,2 +1,4 @@
+export { IncomingFileImporter } from './IncomingFileImporter';
 export { readSkinFiles } from './readSkinFiles';
 export { useImportReport } from './useImportReport';
+export { useSkinImport } from './useSkinImport';

@@ -1,2 +1,3 @@
 export { SkinThumbnail } from './SkinThumbnail';
 export { TextureThumbnail } from './TextureThumbnail';
+export { ThumbnailProvider } from './ThumbnailProvider';

@@ -1,0 +1,51 @@
+import { router, usePathname } from 'expo-router';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+
+import { useSkinImport } from './useSkinImport';
+import type { InputFile } from '../../platform/types';
+import { useServices } from '../../services/useServices';
+import { ProgressOverlay } from '../../ui/ProgressOverlay';
+import { useHasOpenSheet } from '../../ui/SheetHost';
+import { useSnackbar } from '../../ui/Snackbar';
+import { useTask } from '../../ui/useTask';
+
+/** Imports files from "Open with" and from drag and drop, on any screen. */
+export function IncomingFileImporter(): ReactElement {
+  const { incomingFiles } = useServices();
+  const showSnackbar = useSnackbar();
+  const { status, runTask } = useTask();
+  const { importSkinFiles, importReportSheet } = useSkinImport();
+  const isEditorOpen = usePathname().startsWith('/skins/');
+  const hasOpenSheet = useHasOpenSheet();
+
+  const showImportedSkins = useEffectEvent((skinIdToOpen: string | null) => {
+    // A sheet can hold unsaved input, and would stay above another screen.
+    if (hasOpenSheet || (isEditorOpen && !skinIdToOpen))
+      showSnackbar({ title: 'Added to My Skins' });
+    else if (!skinIdToOpen) router.dismissTo('/skins');
+    // Removing the open editor makes it save, or ask first if it cannot.
+    else if (isEditorOpen) router.replace(`/skins/${skinIdToOpen}`);
+    else router.navigate(`/skins/${skinIdToOpen}`);
+  });
+
+  const importFiles = useEffectEvent((files: InputFile[]) =>
+    runTask('Importing', (onProgress) =>
+      importSkinFiles(files, { onProgress, onImported: (skinId) => showImportedSkins(skinId) }),
+    ),
+  );
+
+  useEffect(() => {
+    // `runTask` would ignore files that arrive during an import.
+    let queueTail = Promise.resolve();
+    return incomingFiles.subscribe((files) => {
+      queueTail = queueTail.then(() => importFiles(files));
+    });
+  }, [incomingFiles]);
+
+  return (
+    <>
+      {importReportSheet}
+      <ProgressOverlay status={status} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { SkinList } from './SkinList';
+export { createSelection, type SkinSelection, toggleSkin } from './skinSelection';

@@ -1,0 +1,1 @@
+export { RenameSkinSheet } from './RenameSkinSheet';

@@ -1,0 +1,30 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+
+import { createThumbnailLoader, type ThumbnailLoader } from './createThumbnailLoader';
+import { useServices } from '../../services/useServices';
+
+const LoaderContext = createContext<ThumbnailLoader | null>(null);
+
+/** Shares one cache and one render queue among all screens and sheets. */
+export function ThumbnailProvider({ children }: { children: ReactNode }): ReactElement {
+  const { thumbnailRepository } = useServices();
+  const [loader] = useState(() => createThumbnailLoader(thumbnailRepository));
+  useEffect(
+    () => thumbnailRepository.subscribeToPictures(loader.cacheThumbnail),
+    [loader, thumbnailRepository],
+  );
+  return <LoaderContext value={loader}>{children}</LoaderContext>;
+}
+
+export function useThumbnailLoader(): ThumbnailLoader {
+  const loader = useContext(LoaderContext);
+  if (!loader) throw new Error('useThumbnailLoader requires a ThumbnailProvider');
+  return loader;
+}
