@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import { useHasOpenSheet } from './SheetHost';
 import { SnackbarOutlet } from './Snackbar';
 import { createThemedStyles, SPACING } from './theme';
@@ -30,6 +31,7 @@ export function Screen({
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  useDoubleTapGuard(isFocused);
   const hasOpenSheet = useHasOpenSheet();
   const sideInsets = { paddingLeft: left, paddingRight: right };
   return (

@@ -1,9 +1,10 @@
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -15,6 +16,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetHost';
 import { SnackbarOutlet } from './Snackbar';
@@ -22,6 +24,7 @@ import { Text } from './Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from './theme';
 import { useBackHandler } from './useBackHandler';
 
+export const SHEET_MAX_WIDTH = 520;
 const ENTER_OFFSET_DP = 64;
 const DISMISS_DISTANCE_DP = 80;
 
@@ -45,6 +48,8 @@ interface SheetProps {
  */
 export function Sheet(props: SheetProps): ReactElement {
   useSheetRegistration();
+  useDoubleTapGuard(true);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useBackHandler(true, props.onDismiss);
   return (
     <Portal>
@@ -150,7 +155,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 520,
+    maxWidth: SHEET_MAX_WIDTH,
     borderTopLeftRadius: CORNER_RADIUS * 2,
     borderTopRightRadius: CORNER_RADIUS * 2,
     backgroundColor: colors.surface,

@@ -11,6 +11,8 @@ import {
 } from 'react';
 import { Platform, View } from 'react-native';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 const HasOpenSheetContext = createContext(false);
 const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -22,16 +24,18 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <SetSheetCountContext value={setSheetCount}>
       <HasOpenSheetContext value={hasOpenSheet}>
-        <PortalProvider>
-          <View
-            collapsable={false}
-            aria-hidden={hasOpenSheet}
-            {...browserProps}
-            style={{ flex: 1 }}
-          >
-            {children}
-          </View>
-        </PortalProvider>
+        <DoubleTapGuard>
+          <PortalProvider>
+            <View
+              collapsable={false}
+              aria-hidden={hasOpenSheet}
+              {...browserProps}
+              style={{ flex: 1 }}
+            >
+              {children}
+            </View>
+          </PortalProvider>
+        </DoubleTapGuard>
       </HasOpenSheetContext>
     </SetSheetCountContext>
   );

@@ -21,6 +21,8 @@ export function ThumbnailTile({ uri, isPicture = false, style }: ThumbnailTilePr
       <GridLines color="tileLine" />
       {uri !== undefined && (
         <Image
+          // A native image keeps its previous bitmap while it decodes the next one.
+          key={uri}
           testID="thumbnail"
           source={{ uri }}
           fadeDuration={0}
