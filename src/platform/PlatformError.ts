@@ -9,3 +9,7 @@ export class PlatformError extends CodedError<
   | 'STORAGE_FULL'
   | 'UNREADABLE_FILE'
 > {}
+
+export function throwUnreadableFileError(cause: unknown): never {
+  throw new PlatformError('UNREADABLE_FILE', `file access failed: ${String(cause)}`, { cause });
+}

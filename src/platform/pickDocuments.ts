@@ -1,6 +1,6 @@
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 
-import { PlatformError } from './PlatformError';
+import { throwUnreadableFileError } from './PlatformError';
 
 export const DOCUMENT_TYPES = {
   png: ['image/png'],
@@ -17,13 +17,9 @@ interface PickOptions {
 
 /** Opens the system's file picker. Cancellation gives an empty list. */
 export async function pickDocuments(options: PickOptions): Promise<DocumentPickerAsset[]> {
-  try {
-    // With `base64`, the browser reads each file in full before its size can be checked.
-    const { assets } = await getDocumentAsync({ ...options, base64: false });
-    return assets ?? [];
-  } catch (cause) {
-    throw new PlatformError('UNREADABLE_FILE', `getDocumentAsync failed: ${String(cause)}`, {
-      cause,
-    });
-  }
+  // With `base64`, the browser reads each file in full before its size can be checked.
+  const result = await getDocumentAsync({ ...options, base64: false }).catch(
+    throwUnreadableFileError,
+  );
+  return result.assets ?? [];
 }

@@ -5,7 +5,10 @@ import type { LimitName } from '../core/limits';
 /** A file that the user picked, dropped or opened with the app. */
 export interface InputFile {
   name: string;
-  /** Rejects with `LIMIT_EXCEEDED`, before reading, if the file is larger than the limit. */
+  /**
+   * Call it once: a temporary copy is deleted afterwards. Rejects with `UNREADABLE_FILE`, or with
+   * `LIMIT_EXCEEDED`, before reading, if the file is larger than the limit.
+   */
   readBytes(limitName: LimitName): Promise<Uint8Array>;
 }
 
@@ -16,7 +19,10 @@ export interface FilePicker {
   pickPngFiles(origin: ImageOrigin): Promise<InputFile[]>;
   /** Picks a pack or a backup. */
   pickArchive(): Promise<InputFile | null>;
-  /** Picks a PNG or JPEG and returns it as a PNG whose sides are at most `maxSidePx`. */
+  /**
+   * Picks a PNG or JPEG and returns it as a PNG whose sides are at most `maxSidePx`. Rejects with
+   * `INVALID_IMAGE` or `IMAGE_TOO_LARGE`.
+   */
   pickScaledImage(origin: ImageOrigin, maxSidePx: number): Promise<Uint8Array | null>;
 }
 
@@ -35,7 +41,10 @@ export interface FileExporter {
    * is `unknown`. The browser downloads the file.
    */
   shareFile(file: OutputFile): Promise<SaveOutcome>;
-  /** On a phone a PNG goes to Photos, and another file to a directory that the user picks. */
+  /**
+   * On a phone a PNG goes to Photos. Another file goes to a directory that the user picks on
+   * Android, and to the share sheet, which has "Save to Files", on iOS.
+   */
   saveFile(file: OutputFile): Promise<SaveOutcome>;
   /** Sends a view intent. Defined on Android only. */
   openFile?: (file: OutputFile) => Promise<void>;
