@@ -87,7 +87,7 @@ export function compressScanlines(scanlines: Uint8Array, stride: number): Uint8A
 
   writeBits({ bits: ZLIB_HEADER, bitCount: 16 });
   writeBits({ bits: FINAL_FIXED_BLOCK_HEADER, bitCount: 3 });
-  for (let offset = 0; offset < inputLength; ) {
+  for (let offset = 0; offset < inputLength;) {
     const limit = Math.min(inputLength, offset + MAX_MATCH_LENGTH);
     const previousByte = offset > 0 ? scanlines[offset - 1] : -1;
     let runEnd = offset;

@@ -54,7 +54,7 @@ export function drawParallelogram(
       (columnExitEdge * columnCount - startU) / uPerX,
       (rowExitEdge * rowCount - startV) / vPerX,
     );
-    for (let x = ceil(startX); x < endX; ) {
+    for (let x = ceil(startX); x < endX;) {
       const column = (startU + x * uPerX) | 0;
       const row = (startV + x * vPerX) | 0;
       const columnExitX = (column + columnExitEdge - startU) / uPerX;
