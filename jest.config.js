@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  '/node_modules/(?!(@?react-native|@?expo|standard-navigation|react-redux|@reduxjs|immer|@shopify|@gorhom|three|reanimated-))',
+  '/node_modules/(?!(@?react-native|@?expo|standard-navigation|react-redux|@reduxjs|immer|@shopify|@gorhom|three|jsonc-parser|reanimated-))',
   '/node_modules/react-native-worklets/plugin/',
   '/node_modules/@react-native/babel-preset/',
 ];
