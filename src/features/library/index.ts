@@ -1,1 +1,3 @@
+export { describeLibrarySkinError } from './describeLibraryError';
 export { LibraryScreen } from './LibraryScreen';
+export { useLibrarySkin } from './useLibrarySkin';

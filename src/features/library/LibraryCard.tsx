@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement, useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import type { DownloadPolicy, ThumbnailLoader } from './createThumbnailLoader';
+import { formatTag } from './formatTag';
+import { getImageReference, type ImageReference } from './libraryDownloads';
+import type { LibrarySkin } from '../../core/contracts/librarySkin';
+import { ModelBadge } from '../../ui/ModelBadge';
+import { MODEL_LABELS } from '../../ui/skinLabels';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
+import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
+import { ThumbnailTile } from '../../ui/ThumbnailTile';
+import { Touchable } from '../../ui/Touchable';
+
+export const CARD_MARGIN_DP = SPACING.md / 2;
+
+interface LibraryCardProps extends DownloadPolicy {
+  skin: LibrarySkin;
+  thumbnailLoader: ThumbnailLoader;
+}
+
+function useThumbnailUri(
+  loader: ThumbnailLoader,
+  { path, cacheKey }: ImageReference,
+  { canDownload, refreshedAtMs }: DownloadPolicy,
+): string | undefined {
+  const [loaded, setLoaded] = useState<{ cacheKey: string; uri: string }>();
+  useEffect(() => {
+    const controller = new AbortController();
+    void loader.requestThumbnail({
+      path,
+      cacheKey,
+      canDownload,
+      refreshedAtMs,
+      signal: controller.signal,
+      onLoad: (uri) => setLoaded({ cacheKey, uri }),
+    });
+    return () => controller.abort();
+  }, [loader, path, cacheKey, canDownload, refreshedAtMs]);
+  // A recycled card still holds the state of its previous skin.
+  return loaded?.cacheKey === cacheKey ? loaded.uri : loader.getUri(cacheKey);
+}
+
+export const LibraryCard = memo(function LibraryCard({
+  skin,
+  thumbnailLoader,
+  ...downloadPolicy
+}: LibraryCardProps): ReactElement {
+  const styles = useStyles();
+  const uri = useThumbnailUri(
+    thumbnailLoader,
+    getImageReference(skin, 'thumbPath'),
+    downloadPolicy,
+  );
+
+  function openPreview(): void {
+    Keyboard.dismiss();
+    router.navigate({ pathname: '/preview', params: { source: 'library', id: skin.id } });
+  }
+
+  return (
+    <Touchable
+      testID="library-card"
+      aria-label={`${skin.title}, ${MODEL_LABELS[skin.model]}`}
+      onPress={openPreview}
+      style={styles.card}
+    >
+      <ThumbnailTile uri={uri} style={styles.tile} />
+      <View style={styles.caption}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {skin.title}
+        </Text>
+        <View style={styles.details}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.tag}
+          >
+            {formatTag(skin.tags.at(0) ?? '')}
+          </Text>
+          <ModelBadge model={skin.model} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexGrow: 1,
+    margin: CARD_MARGIN_DP,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: CORNER_RADIUS,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tile: { width: '100%', aspectRatio: 0.84 },
+  caption: { gap: 2, paddingHorizontal: 10, paddingVertical: SPACING.sm },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  tag: { flex: 1 },
+}));
