@@ -1,1 +1,3 @@
+export { describeLookupError } from './describeLookupError';
 export { PlayerLookupScreen } from './PlayerLookupScreen';
+export { usePlayerSkin } from './usePlayerSkin';
