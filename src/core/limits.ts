@@ -10,6 +10,7 @@ export const LIMITS = {
   inflatedTotalBytes: 256 * BYTES_PER_MEGABYTE,
   librarySkinCount: 50_000,
   backupArchiveBytes: 1024 * BYTES_PER_MEGABYTE,
+  backupFileBytes: 64 * BYTES_PER_MEGABYTE,
   backupTextureCount: 65_000,
 } as const;
 

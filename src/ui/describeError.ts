@@ -62,6 +62,7 @@ function describeLimit(limitName: LimitName): ErrorDescription {
   }
   const qualifiers: Partial<Record<LimitName, string>> = {
     inflatedFileBytes: ' for each file inside it',
+    backupFileBytes: ' for each file inside it',
     inflatedTotalBytes: ' when unpacked',
   };
   return {
