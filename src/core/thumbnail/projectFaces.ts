@@ -14,15 +14,9 @@ const PITCH_RADIANS = 0.24;
 /** Back to front. A plane separates every two parts, so no depth buffer is needed. */
 const DRAW_ORDER: BodyPart[] = ['leftArm', 'leftLeg', 'rightLeg', 'body', 'rightArm', 'head'];
 
-/** A walking pose. A positive angle rotates the part forward around the height `pivotY`. */
-const POSE: Record<BodyPart, { pivotY: number; radians: number }> = {
-  head: { pivotY: 0, radians: 0 },
-  body: { pivotY: 0, radians: 0 },
-  rightArm: { pivotY: 22, radians: -0.18 },
-  leftArm: { pivotY: 22, radians: 0.18 },
-  rightLeg: { pivotY: 12, radians: -0.16 },
-  leftLeg: { pivotY: 12, radians: 0.16 },
-};
+const SHOULDER_HEIGHT = 22;
+/** Forward rotations around the shoulders, which move the arms clear of the body. */
+const POSE_RADIANS: Partial<Record<BodyPart, number>> = { rightArm: -0.2, leftArm: 0.2 };
 
 type Vector3 = readonly [number, number, number];
 
@@ -86,9 +80,10 @@ function getFaceCorners({ bodyPart, layer, side }: Face, model: SkinModel): Vect
 
 /** An orthographic view from the front, above, and the character's right. */
 function projectPoint([x, y, z]: Vector3, bodyPart: BodyPart): ImageVector {
-  const { pivotY, radians } = POSE[bodyPart];
-  const posedY = pivotY + (y - pivotY) * Math.cos(radians) + z * Math.sin(radians);
-  const posedZ = z * Math.cos(radians) - (y - pivotY) * Math.sin(radians);
+  const radians = POSE_RADIANS[bodyPart] ?? 0;
+  const posedY =
+    SHOULDER_HEIGHT + (y - SHOULDER_HEIGHT) * Math.cos(radians) + z * Math.sin(radians);
+  const posedZ = z * Math.cos(radians) - (y - SHOULDER_HEIGHT) * Math.sin(radians);
   const viewX = x * Math.cos(YAW_RADIANS) + posedZ * Math.sin(YAW_RADIANS);
   const viewZ = posedZ * Math.cos(YAW_RADIANS) - x * Math.sin(YAW_RADIANS);
   const viewY =
