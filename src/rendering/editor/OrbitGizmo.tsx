@@ -1,0 +1,116 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { GizmoCube } from './GizmoCube';
+import type { EditorCameras } from '../../core/camera/EditorCameras';
+import type { FaceSide } from '../../core/skin/types';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
+import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useBackHandler } from '../../ui/useBackHandler';
+
+const GIZMO_SIZE_DP = 56;
+const DRAG_SLOP_DP = 4;
+/** The corner leaves the thumb less room than the background does. */
+const DRAG_GAIN = 1.5;
+
+const VIEW_CHOICES: { label: string; side: FaceSide | null }[] = [
+  { label: 'Front', side: 'front' },
+  { label: 'Back', side: 'back' },
+  { label: 'Left', side: 'left' },
+  { label: 'Right', side: 'right' },
+  { label: 'Top', side: 'top' },
+  { label: 'Bottom', side: 'bottom' },
+  { label: 'Reset', side: null },
+];
+
+/** A drag orbits the model. A tap lists the sides in a column that leaves the model visible. */
+export function OrbitGizmo({ cameras }: { cameras: EditorCameras }): ReactElement {
+  const styles = useStyles();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // A browser sends a click after a mouse drag.
+  const wasDragged = useSharedValue(false);
+  useBackHandler(isMenuOpen, () => setIsMenuOpen(false));
+
+  const dragGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .minDistance(DRAG_SLOP_DP)
+        .onStart(() => wasDragged.set(true))
+        .onChange(({ changeX, changeY }) =>
+          cameras.dragView({ x: changeX * DRAG_GAIN, y: changeY * DRAG_GAIN }),
+        )
+        .onFinalize(() => void setTimeout(() => wasDragged.set(false))),
+    [cameras, wasDragged],
+  );
+
+  function selectView(side: FaceSide | null): void {
+    if (side) cameras.showSide(side);
+    else cameras.resetView();
+    setIsMenuOpen(false);
+  }
+
+  return (
+    <>
+      {isMenuOpen && (
+        <ScrollView style={styles.menu}>
+          {VIEW_CHOICES.map(({ label, side }) => (
+            <Touchable
+              key={label}
+              aria-label={`${label} view`}
+              style={styles.choice}
+              onPress={() => selectView(side)}
+            >
+              <Text
+                variant="smallLabel"
+                color={side ? 'text' : 'accentText'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </ScrollView>
+      )}
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <Touchable
+            aria-label="Turn view"
+            aria-expanded={isMenuOpen}
+            style={styles.gizmo}
+            onPress={() => !wasDragged.get() && setIsMenuOpen(!isMenuOpen)}
+          >
+            <GizmoCube cameras={cameras} />
+          </Touchable>
+        </View>
+      </GestureDetector>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  gizmo: {
+    width: GIZMO_SIZE_DP,
+    height: GIZMO_SIZE_DP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.surface,
+  },
+  menu: {
+    flexGrow: 0,
+    width: GIZMO_SIZE_DP,
+    marginBottom: SPACING.xs,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.surface,
+  },
+  choice: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+}));
