@@ -1,6 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { Provider as StoreProvider } from 'react-redux';
 import { SWRConfig, type SWRConfiguration } from 'swr';
 
+import { createStore } from './createStore';
+import { EditSessionProvider } from '../features/editor';
 import { type Services, ServicesContext } from '../services/useServices';
 import { SnackbarProvider } from '../ui/Snackbar';
 
@@ -22,10 +25,11 @@ interface AppProvidersProps {
 /** Provides the state that outlives every screen. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
   const [swrConfiguration] = useState(() => createSwrConfiguration(services));
+  const [store] = useState(createStore);
   return (
     <ServicesContext value={services}>
       <SWRConfig value={swrConfiguration}>
-        <SnackbarProvider>{children}</SnackbarProvider>
+        <StoreProvider store={store}><SnackbarProvider><EditSessionProvider>{children}</EditSessionProvider></SnackbarProvider></StoreProvider>
       </SWRConfig>
     </ServicesContext>
   );

@@ -1,1 +1,2 @@
 export { EditorScreen } from './EditorScreen';
+export { EditSessionProvider } from './session/EditSessionProvider';
