@@ -29,7 +29,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   return (
     <ServicesContext value={services}>
       <SWRConfig value={swrConfiguration}>
-        <StoreProvider store={store}><SnackbarProvider><EditSessionProvider>{children}</EditSessionProvider></SnackbarProvider></StoreProvider>
+        <StoreProvider store={store}>
+          <SnackbarProvider>
+            <EditSessionProvider>{children}</EditSessionProvider>
+          </SnackbarProvider>
+        </StoreProvider>
       </SWRConfig>
     </ServicesContext>
   );

@@ -27,7 +27,9 @@ function applySymmetry(
   pixelIndices: readonly number[],
 ): readonly number[] {
   if (!settings.symmetry) return pixelIndices;
-  return pixelIndices.concat(pixelIndices.map((index) => getMirrorPixelIndex(index, texture.model)));
+  return pixelIndices.concat(
+    pixelIndices.map((index) => getMirrorPixelIndex(index, texture.model)),
+  );
 }
 
 /**

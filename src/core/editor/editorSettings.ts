@@ -77,7 +77,10 @@ const SETTING_SCHEMAS: Record<keyof EditorSettings, Schema> = {
 export function parseEditorSettings(storedValue: unknown): EditorSettings {
   const storedFields: Record<string, unknown> = Object(storedValue);
   const validEntries = Object.entries(SETTING_SCHEMAS)
-    .filter(([key, schema]) => key in storedFields && schema.isValidSync(storedFields[key], { strict: true }))
+    .filter(
+      ([key, schema]) =>
+        key in storedFields && schema.isValidSync(storedFields[key], { strict: true }),
+    )
     .map(([key]) => [key, storedFields[key]]);
   return { ...DEFAULT_SETTINGS, ...Object.fromEntries(validEntries) };
 }

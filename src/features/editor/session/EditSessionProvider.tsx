@@ -9,7 +9,11 @@ import {
 import { Platform } from 'react-native';
 import { useStore } from 'react-redux';
 
-import { createSessionManager, type OpenSession, type SessionManager } from './createSessionManager';
+import {
+  createSessionManager,
+  type OpenSession,
+  type SessionManager,
+} from './createSessionManager';
 import type { EditorRootState } from '../../../core/editor/editSessionSlice';
 import { useServices } from '../../../services/useServices';
 import { describeError } from '../../../ui/describeError';

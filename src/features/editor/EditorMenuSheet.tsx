@@ -1,0 +1,70 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SkinModel } from '../../core/skin/types';
+import { Icon } from '../../ui/Icon';
+import { type MenuItem, MenuRow } from '../../ui/MenuSheet';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Sheet } from '../../ui/Sheet';
+import { MODEL_OPTIONS } from '../../ui/skinLabels';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { useSheetChoice } from '../../ui/useSheetChoice';
+import { SKIN_EDIT_MENU_ITEMS, type SkinEditId } from '../editor-panels';
+
+interface EditorMenuSheetProps {
+  name: string;
+  model: SkinModel;
+  onChangeModel: (model: SkinModel) => void;
+  onOpenSheet: (sheetId: SkinEditId | 'rename') => void;
+  onOpenPreview: () => void;
+  /** Also called just before the chosen action. */
+  onDismiss: () => void;
+}
+
+export function EditorMenuSheet({
+  name,
+  model,
+  onChangeModel,
+  onOpenSheet,
+  onOpenPreview,
+  onDismiss,
+}: EditorMenuSheetProps): ReactElement {
+  const commitChoice = useSheetChoice(onDismiss);
+  const items: MenuItem[] = [
+    ...SKIN_EDIT_MENU_ITEMS.map(({ editId, ...item }) => ({
+      ...item,
+      onPress: () => onOpenSheet(editId),
+    })),
+    { label: 'Preview', icon: Rotate3d, onPress: onOpenPreview },
+    { label: 'Rename', icon: Pencil, onPress: () => onOpenSheet('rename') },
+  ];
+  return (
+    <Sheet title={name} onDismiss={onDismiss}>
+      <View>
+        <View style={styles.modelRow}>
+          <Icon source={PersonStanding} />
+          <Text variant="label">Arms</Text>
+          <SegmentedControl
+            label="Arms"
+            options={MODEL_OPTIONS}
+            value={model}
+            onChange={(nextModel) => commitChoice(() => onChangeModel(nextModel))}
+            style={styles.modelControl}
+          />
+        </View>
+        {items.map((item) => (
+          <MenuRow key={item.label} {...item} onPress={() => commitChoice(item.onPress)} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  modelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, minHeight: 52 },
+  modelControl: { flex: 1, maxWidth: 200, marginLeft: 'auto' },
+});

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EditorMenuSheet } from './EditorMenuSheet';
+import { useEditorActions, useSessionValue, useSetting } from './session/sessionHooks';
+import { useModelSwitch } from './useModelSwitch';
+import type { SkinEditor } from '../../core/editor/SkinEditor';
+import type { SkinTexture } from '../../core/skin/types';
+import type { ImageOrigin } from '../../platform/types';
+import { ColorSheet, type SkinEditId, SkinEditSheet } from '../editor-panels';
+import { ExportSkinSheet } from '../skin-export';
+import { RenameSkinSheet } from '../skin-rename';
+
+export type SheetId = 'menu' | 'color' | 'export' | 'rename' | SkinEditId;
+
+export interface OpenSheet {
+  id: SheetId;
+  /** The committed texture when the sheet opened. */
+  texture: SkinTexture;
+}
+
+interface EditorSheetsProps {
+  editor: SkinEditor;
+  name: string;
+  sheet: OpenSheet | null;
+  onOpenSheet: (sheetId: SheetId) => void;
+  onRenamed: (name: string) => void;
+  onOpenReference: (origin: ImageOrigin) => void;
+  onColorSheetHeightChange: (height: number) => void;
+  onDismiss: () => void;
+}
+
+export function EditorSheets({
+  editor,
+  name,
+  sheet,
+  onOpenSheet,
+  onRenamed,
+  onOpenReference,
+  onColorSheetHeightChange,
+  onDismiss,
+}: EditorSheetsProps): ReactElement | null {
+  const { skinId } = editor;
+  const { setColor } = useEditorActions();
+  const switchModel = useModelSwitch(editor);
+  const color = useSetting('color');
+  const recentColors = useSetting('recentColors');
+  const layer = useSessionValue(editor, (session) => session.layer);
+  if (!sheet) return null;
+
+  switch (sheet.id) {
+    case 'menu':
+      return (
+        <EditorMenuSheet
+          name={name}
+          model={sheet.texture.model}
+          onChangeModel={switchModel}
+          onOpenSheet={onOpenSheet}
+          onOpenPreview={() =>
+            router.navigate({ pathname: '/preview', params: { source: 'local', id: skinId } })
+          }
+          onDismiss={onDismiss}
+        />
+      );
+    case 'color':
+      return (
+        <ColorSheet
+          color={color}
+          recentColors={recentColors}
+          texture={sheet.texture}
+          onChange={setColor}
+          onOpenReference={onOpenReference}
+          onHeightChange={onColorSheetHeightChange}
+          onDismiss={onDismiss}
+        />
+      );
+    case 'export':
+      return (
+        <ExportSkinSheet
+          name={name}
+          texture={sheet.texture}
+          onFill={(texture) => editor.replaceTexture(texture)}
+          onDismiss={onDismiss}
+        />
+      );
+    case 'rename':
+      return (
+        <RenameSkinSheet skinId={skinId} name={name} onRenamed={onRenamed} onDismiss={onDismiss} />
+      );
+    default:
+      return (
+        <SkinEditSheet
+          editId={sheet.id}
+          skinId={skinId}
+          texture={sheet.texture}
+          layer={layer}
+          onApply={(texture) => editor.replaceTexture(texture)}
+          onDismiss={onDismiss}
+        />
+      );
+  }
+}

@@ -1,0 +1,103 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EditorHeader } from './EditorHeader';
+import { EditorSheets, type OpenSheet, type SheetId } from './EditorSheets';
+import { PaintSurface } from './PaintSurface';
+import type { OpenSession } from './session/createSessionManager';
+import { useEditorActions } from './session/sessionHooks';
+import { Toolbar } from './toolbar/Toolbar';
+import { useKeyboardShortcuts } from './useKeyboardShortcuts';
+import { useServices } from '../../services/useServices';
+import { Screen } from '../../ui/Screen';
+import { createThemedStyles } from '../../ui/theme';
+import { ReferencePanel, useReferenceImage } from '../editor-panels';
+
+/** Leaves the canvas at least the width of the smallest phone. */
+const MIN_SIDE_TOOLBAR_SCREEN_WIDTH = 640;
+
+/** Lays out the editor for an open skin. */
+export function EditorWorkspace({ session }: { session: OpenSession }): ReactElement {
+  const { editor, autosaver, skinName } = session;
+  const styles = useStyles();
+  const { playLightHaptic } = useServices();
+  const { setColor } = useEditorActions();
+  const isWide = useWindowDimensions().width >= MIN_SIDE_TOOLBAR_SCREEN_WIDTH;
+  const safeAreaBottom = useSafeAreaInsets().bottom;
+  const reference = useReferenceImage();
+  const [name, setName] = useState(skinName);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [colorSheetHeight, setColorSheetHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const openSheet = useCallback(
+    (id: SheetId) => {
+      editor.interruptStroke();
+      setSheet({ id, texture: editor.createSnapshot() });
+    },
+    [editor],
+  );
+  const openColorSheet = useCallback(() => openSheet('color'), [openSheet]);
+  useKeyboardShortcuts(editor, () => openSheet('export'));
+
+  const toolbar = (
+    <Toolbar
+      editor={editor}
+      placement={isWide ? 'side' : 'bottom'}
+      onOpenColorSheet={openColorSheet}
+    />
+  );
+  const heightBelowCanvas = safeAreaBottom + (isWide ? 0 : footerHeight);
+  const bottomInset = sheet?.id === 'color' ? Math.max(0, colorSheetHeight - heightBelowCanvas) : 0;
+
+  return (
+    <Screen
+      header={
+        <EditorHeader
+          name={name}
+          autosaver={autosaver}
+          onExport={() => openSheet('export')}
+          onOpenMenu={() => openSheet('menu')}
+        />
+      }
+      footer={
+        !isWide && (
+          <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            {toolbar}
+          </View>
+        )
+      }
+    >
+      <View style={[styles.content, isWide && { paddingBottom: safeAreaBottom }]}>
+        <PaintSurface session={session} bottomInset={bottomInset}>
+          {reference.image && (
+            <ReferencePanel
+              image={reference.image}
+              onPickColor={(color) => {
+                setColor(color);
+                playLightHaptic();
+              }}
+              onClose={reference.closeImage}
+            />
+          )}
+        </PaintSurface>
+        {isWide && toolbar}
+      </View>
+      <EditorSheets
+        editor={editor}
+        name={name}
+        sheet={sheet}
+        onOpenSheet={openSheet}
+        onRenamed={setName}
+        onOpenReference={reference.pickImage}
+        onColorSheetHeightChange={setColorSheetHeight}
+        onDismiss={() => setSheet(null)}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
+}));

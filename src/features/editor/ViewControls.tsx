@@ -1,0 +1,70 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useEditorActions, useSessionValue, useSetting } from './session/sessionHooks';
+import type { EditorMode } from '../../core/editor/paintTarget';
+import type { SkinEditor } from '../../core/editor/SkinEditor';
+import { IconButton } from '../../ui/IconButton';
+import { SegmentedControl, type SegmentOption } from '../../ui/SegmentedControl';
+import { LAYER_OPTIONS } from '../../ui/skinLabels';
+import { createThemedStyles, SPACING } from '../../ui/theme';
+
+const MODE_OPTIONS: SegmentOption<EditorMode>[] = [
+  { value: '3d', label: '3D' },
+  { value: '2d', label: '2D' },
+];
+
+export function ViewControls({ editor }: { editor: SkinEditor }): ReactElement {
+  const styles = useStyles();
+  const { updateSettings, updatePaintScope } = useEditorActions();
+  const selectedMode = useSetting('mode');
+  const isGridVisible = useSetting('isGridVisible');
+  const activeLayer = useSessionValue(editor, ({ layer }) => layer);
+  const isOuterVisible = useSetting('isOuterVisible');
+  return (
+    <View style={styles.row}>
+      <SegmentedControl
+        label="View"
+        options={MODE_OPTIONS}
+        value={selectedMode}
+        onChange={(mode) => updateSettings({ mode })}
+        style={styles.segments}
+      />
+      <IconButton
+        icon={Grid3x3}
+        label="Pixel grid"
+        fill="surface"
+        isChecked={isGridVisible}
+        onPress={() => updateSettings({ isGridVisible: !isGridVisible })}
+        style={[styles.toggle, styles.lastLeadingControl]}
+      />
+      {activeLayer === 'base' && (
+        <IconButton
+          icon={isOuterVisible ? Eye : EyeOff}
+          label="Show outer layer"
+          fill="surface"
+          isChecked={isOuterVisible}
+          onPress={() => updateSettings({ isOuterVisible: !isOuterVisible })}
+          style={styles.toggle}
+        />
+      )}
+      <SegmentedControl
+        label="Layer"
+        options={LAYER_OPTIONS}
+        value={activeLayer}
+        onChange={(layer) => updatePaintScope({ skinId: editor.skinId, layer })}
+        style={styles.segments}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: SPACING.xs, pointerEvents: 'box-none' },
+  segments: { flexShrink: 1, backgroundColor: colors.surface },
+  toggle: { borderWidth: 3, borderColor: colors.surface },
+  lastLeadingControl: { marginRight: 'auto' },
+}));
