@@ -24,3 +24,21 @@ export async function exportEditorPixels(page: Page) {
   await expect(page.getByRole('dialog')).toBeHidden();
   return new Uint8Array(PNG.sync.read(buffer).data);
 }
+
+/** From My Skins, chooses an item of a skin's menu. */
+export async function chooseSkinAction(page: Page, skinName: string, actionName: string) {
+  await getButton(page, `Options for ${skinName}`).tap();
+  await getSheetButton(page, actionName).tap();
+}
+
+/** Compares cards in their visual order, which differs from the DOM order of recycled cells. */
+export async function expectSkinNames(page: Page, expectedNames: string[]) {
+  const listNames = () =>
+    page.getByTestId('skin-card').evaluateAll((cards) =>
+      cards
+        .map((card) => ({ name: card.ariaLabel, box: card.getBoundingClientRect() }))
+        .sort((first, second) => first.box.y - second.box.y || first.box.x - second.box.x)
+        .map(({ name }) => name),
+    );
+  await expect.poll(listNames).toEqual(expectedNames);
+}

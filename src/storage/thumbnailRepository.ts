@@ -42,6 +42,7 @@ export function createThumbnailRepository(database: Database): ThumbnailReposito
         `INSERT INTO thumbnails (record_id, checksum, is_picture, png)
         SELECT ?1, ?2, 0, ?3
         WHERE EXISTS (SELECT 1 FROM skins WHERE id = ?1 AND checksum = ?2)
+          OR EXISTS (SELECT 1 FROM pack_entries WHERE id = ?1 AND checksum = ?2)
         ON CONFLICT (record_id) DO UPDATE SET checksum = ?2, is_picture = 0, png = ?3
         WHERE checksum <> ?2 OR NOT is_picture`,
         [recordId, checksum, png],

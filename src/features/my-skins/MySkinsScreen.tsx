@@ -1,6 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
@@ -13,6 +12,7 @@ import { useSkinSheets } from './useSkinSheets';
 import { useSortOrder } from './useSortOrder';
 import type { SkinSummary } from '../../core/skin/localSkin';
 import { useServices } from '../../services/useServices';
+import { Button } from '../../ui/Button';
 import { FloatingButton } from '../../ui/FloatingButton';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
@@ -54,19 +54,10 @@ export function MySkinsScreen(): ReactElement {
     <Screen
       header={
         selection ? (
-          <Header
-            title={`${selection.size} selected`}
-            leading={
-              <IconButton icon={X} label="Cancel selection" color="onMat" onPress={endSelection} />
-            }
-          >
-            <IconButton
-              icon={CheckCheck}
-              label="Select all"
-              color="onMat"
-              onPress={selectAllMatches}
-            />
-          </Header>
+<Header title={`${selection.size} selected`}>
+<Button isCompact label="All" aria-label="Select all" onPress={selectAllMatches} />
+<IconButton icon={X} label="Cancel selection" color="onMat" onPress={endSelection} />
+</Header>
         ) : (
           <Header title="My Skins">
             <AboutButton />

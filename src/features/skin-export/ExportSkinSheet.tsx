@@ -108,7 +108,7 @@ export function ExportSkinSheet({
       {unpaintedCount > 0 && (
         <Banner
           title={formatCount(unpaintedCount, 'unpainted pixel')}
-          detail="Unpainted pixels turn solid, usually black."
+          detail="These usually turn black in the game."
           action={{ label: 'Fill', onPress: fillPixels }}
         />
       )}

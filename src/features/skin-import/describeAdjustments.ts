@@ -7,7 +7,7 @@ const DESCRIPTIONS: Record<SkinNormalization, string> = {
   translucentPixels: 'See-through pixels made solid or clear',
 };
 
-/** Returns one sentence for each kind of normalization, or an empty string if there was none. */
+/** Returns one line for each kind of normalization, or an empty string if there was none. */
 export function describeAdjustments(skins: readonly DecodedSkin[]): string {
   const normalizations = skins.flatMap((skin) => skin.appliedNormalizations);
   return Object.entries(DESCRIPTIONS)
@@ -18,5 +18,5 @@ export function describeAdjustments(skins: readonly DecodedSkin[]): string {
         ? `${description}.`
         : `${description} (${formatCount(skinCount, 'skin')}).`;
     })
-    .join(' ');
+    .join('\n');
 }

@@ -94,7 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: CORNER_RADIUS - 1,
     borderTopRightRadius: CORNER_RADIUS - 1,
   },
-  texts: { gap: SPACING.xs, padding: SPACING.sm },
+  texts: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.sm },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

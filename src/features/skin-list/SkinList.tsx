@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CARD_MARGIN_DP, SkinCard } from './SkinCard';
 import type { SkinSelection } from './skinSelection';
@@ -70,6 +70,11 @@ export function SkinList({
     },
   );
 
+  const listRef = useRef<FlashListRef<SkinSummary>>(null);
+  const firstSkinId = data?.skins[0]?.id;
+  // A skin that was just added or edited becomes the first, which may be out of view.
+  useEffect(() => listRef.current?.scrollToTop(), [firstSkinId]);
+
   if (error) {
     return (
       <EmptyState icon={TriangleAlert} {...describeError(error)}>
@@ -104,6 +109,7 @@ export function SkinList({
   const columnCount = Math.max(2, Math.floor(Math.min(width, maxWidth) / minCellWidth));
   return (
     <FlashList
+ ref={listRef}
       data={data.skins}
       numColumns={columnCount}
       keyExtractor={(skin) => skin.id}
@@ -121,6 +127,8 @@ export function SkinList({
       // The default follows the first visible card, which would hide a skin inserted before it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // In the browser, `on-drag` also reacts to the scrolling that a search causes.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg - CARD_MARGIN_DP,
         paddingBottom: bottomPadding,

@@ -6,7 +6,7 @@ import type { SkinSummary } from '../../core/skin/localSkin';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatCount } from '../../ui/formatting';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet, SHEET_MAX_WIDTH } from '../../ui/Sheet';
 import { SPACING } from '../../ui/theme';
 import { createSelection, SkinList, toggleSkin } from '../skin-list';
 
@@ -47,7 +47,7 @@ function SkinPicker({ selectionMode, excludedSkinId, onPick }: SkinPickerProps):
         onChangeSearchText={setSearchText}
         excludedSkinId={excludedSkinId}
         selection={isMultiple ? selection : undefined}
-        maxWidth={520}
+        maxWidth={SHEET_MAX_WIDTH}
         onPressSkin={(skin) =>
           isMultiple ? setSelection((previous) => toggleSkin(previous, skin)) : onPick([skin])
         }

@@ -15,9 +15,14 @@ const LoaderContext = createContext<ThumbnailLoader | null>(null);
 /** Shares one cache and one render queue among all screens and sheets. */
 export function ThumbnailProvider({ children }: { children: ReactNode }): ReactElement {
   const { thumbnailRepository } = useServices();
-  const [loader] = useState(() => createThumbnailLoader(thumbnailRepository));
+  const [loader, setLoader] = useState(() => createThumbnailLoader(thumbnailRepository));
   useEffect(
-    () => thumbnailRepository.subscribeToPictures(loader.cacheThumbnail),
+    () =>
+      thumbnailRepository.subscribeToPictures((picture) => {
+        loader.cacheThumbnail(picture);
+        // A new context value makes mounted thumbnails read the cache again.
+        setLoader({ ...loader });
+      }),
     [loader, thumbnailRepository],
   );
   return <LoaderContext value={loader}>{children}</LoaderContext>;

@@ -1,5 +1,5 @@
 /** The tables whose records have thumbnails. A foreign key could reference only one of them. */
-const RECORD_TABLES = ['skins'];
+const RECORD_TABLES = ['skins', 'pack_entries'];
 
 export const THUMBNAIL_TABLES = [
   `CREATE TABLE thumbnails (
