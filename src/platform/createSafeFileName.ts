@@ -1,4 +1,5 @@
-import { normalizeLine, normalizeSearchText, truncateCodePoints } from '../core/text/normalization';
+import { createAsciiSlug } from '../core/text/createAsciiSlug';
+import { normalizeLine, truncateCodePoints } from '../core/text/normalization';
 
 /** At four bytes per code point, a name stays under the file systems' limit of 255 bytes. */
 const MAX_STEM_LENGTH = 60;
@@ -10,16 +11,13 @@ function createSafeStem(stem: string): string {
   return truncateCodePoints(text, MAX_STEM_LENGTH).replace(/[. ]+$/, '') || 'skin';
 }
 
-/** Android's intent filters can fail to match a path with a second dot. */
-function createPackStem(stem: string): string {
-  const slug = normalizeSearchText(stem).replace(/[^a-z0-9]+/g, '_');
-  return slug.slice(0, MAX_STEM_LENGTH).replace(/^_|_$/g, '') || 'pack';
-}
-
 /** Keeps the extension and any script, except that a pack is named `<ascii_slug>.mcpack`. */
 export function createSafeFileName(name: string): string {
   const extensionIndex = name.lastIndexOf('.');
   const stem = name.slice(0, extensionIndex);
   const extension = name.slice(extensionIndex);
-  return (extension === '.mcpack' ? createPackStem(stem) : createSafeStem(stem)) + extension;
+  // Android's intent filters can fail to match a path with a second dot.
+  if (extension === '.mcpack')
+    return (createAsciiSlug(stem, MAX_STEM_LENGTH) || 'pack') + extension;
+  return createSafeStem(stem) + extension;
 }
