@@ -106,6 +106,15 @@ test('duplicates outlive the original and get distinct names of at most 40 code 
   });
 });
 
+test('a duplicate can have another texture', async () => {
+  const storage = await openTestStorage();
+  const [original] = await createStoredSkins(storage, ['Fox']);
+  const { id } = await storage.skinRepository.duplicateSkin(original.id, createSkinFixture('slim'));
+
+  expect(await storage.skinRepository.getSkin(id)).toMatchObject(createSkinFixture('slim'));
+  expect(await storage.skinRepository.getSkin(original.id)).toEqual(original);
+});
+
 test.each(["pixels = x'0102'", "model = 'wide'"])(
   'a row with %s hides no other row and is never overwritten',
   async (assignment) => {

@@ -11,6 +11,7 @@ import type { ProgressListener } from '../core/progress';
 import { createSkinName, type LocalSkin, type SkinSummary } from '../core/skin/localSkin';
 import { computeTextureChecksum, createBlankPixels } from '../core/skin/pixels';
 import { createUniqueSkinName } from '../core/skin/skinNames';
+import type { SkinTexture } from '../core/skin/types';
 import { normalizeSearchText } from '../core/text/normalization';
 
 export type NewSkin = Pick<LocalSkin, 'name' | 'model' | 'pixels' | 'source' | 'sourceRef'>;
@@ -39,7 +40,8 @@ export interface SkinRepository {
   /** Stores all of the skins or none. Names are normalized with `createSkinName`. */
   createSkins(newSkins: NewSkin[], onProgress?: ProgressListener): Promise<LocalSkin[]>;
   createBlankSkin(): Promise<LocalSkin>;
-  duplicateSkin(skinId: string): Promise<LocalSkin>;
+  /** The copy has `texture` instead of the stored one, if it is given. */
+  duplicateSkin(skinId: string, texture?: SkinTexture): Promise<LocalSkin>;
   renameSkin(skinId: string, name: string): Promise<void>;
   deleteSkins(skinIds: string[]): Promise<void>;
 }
@@ -105,11 +107,12 @@ export function createSkinRepository(database: Database, createUuid: () => strin
         }),
       ),
 
-    duplicateSkin: (skinId) =>
+    duplicateSkin: (skinId, texture) =>
       database.runTransaction(['skins'], async (transaction) => {
         const skin = await selectSkin(transaction, skinId);
         const name = createUniqueSkinName(skin.name, ' copy', await selectSearchNames(transaction));
-        return insertNewSkin(transaction, { ...skin, name });
+        const { pixels, model } = texture ?? skin;
+        return insertNewSkin(transaction, { ...skin, name, pixels, model });
       }),
 
     renameSkin: (skinId, text) =>

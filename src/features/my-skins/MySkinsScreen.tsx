@@ -54,10 +54,10 @@ export function MySkinsScreen(): ReactElement {
     <Screen
       header={
         selection ? (
-<Header title={`${selection.size} selected`}>
-<Button isCompact label="All" aria-label="Select all" onPress={selectAllMatches} />
-<IconButton icon={X} label="Cancel selection" color="onMat" onPress={endSelection} />
-</Header>
+          <Header title={`${selection.size} selected`}>
+            <Button isCompact label="All" aria-label="Select all" onPress={selectAllMatches} />
+            <IconButton icon={X} label="Cancel selection" color="onMat" onPress={endSelection} />
+          </Header>
         ) : (
           <Header title="My Skins">
             <AboutButton />

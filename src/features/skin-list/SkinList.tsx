@@ -109,7 +109,7 @@ export function SkinList({
   const columnCount = Math.max(2, Math.floor(Math.min(width, maxWidth) / minCellWidth));
   return (
     <FlashList
- ref={listRef}
+      ref={listRef}
       data={data.skins}
       numColumns={columnCount}
       keyExtractor={(skin) => skin.id}
