@@ -26,7 +26,7 @@ export interface SkinReference {
 }
 
 /** Leading zeros are dropped, so a hash may have fewer than 64 digits. */
-export const TEXTURE_HASH_PATTERN = /^[0-9a-f]{32,64}$/;
+export const TEXTURE_HASH_PATTERN = /^[0-9a-f]{1,64}$/;
 
 // Some old accounts have names that break today's rules, so a reply's name is only bounded.
 const identitySchema = object({ id: playerUuidSchema, name: string().required().max(64) });
