@@ -1,4 +1,4 @@
-import { clampValue } from '../geometry/vectors';
+import { clamp } from '../clamp';
 
 const VELOCITY_WINDOW_MS = 100;
 const DECAY_TIME_CONSTANT_MS = 350;
@@ -23,7 +23,7 @@ export class DragInertia {
     this.discardOldSamples(timeMs);
     const distance = this.samples.reduce((sum, { offset }) => sum + offset, 0);
     const velocity = distance / VELOCITY_WINDOW_MS;
-    this.velocity = clampValue(velocity, -MAX_SPEED_DP_PER_MS, MAX_SPEED_DP_PER_MS);
+    this.velocity = clamp(velocity, -MAX_SPEED_DP_PER_MS, MAX_SPEED_DP_PER_MS);
     this.samples = [];
   }
 

@@ -1,8 +1,8 @@
+import { clamp } from '../clamp';
 import { type CameraView, getViewAxes, type Orientation } from './cameraView';
 import type { CameraSubject } from './framing';
 import {
   addScaledVector,
-  clampValue,
   createVector,
   getDotProduct,
   type Point,
@@ -66,7 +66,7 @@ export class OrbitCamera {
     const { yaw, pitch } = this.orientation;
     this.setOrientation({
       yaw: yaw - offset.x * ORBIT_RADIANS_PER_DP,
-      pitch: clampValue(pitch + offset.y * ORBIT_RADIANS_PER_DP, -Math.PI / 2, Math.PI / 2),
+      pitch: clamp(pitch + offset.y * ORBIT_RADIANS_PER_DP, -Math.PI / 2, Math.PI / 2),
     });
   }
 
@@ -74,7 +74,7 @@ export class OrbitCamera {
   panAndZoom(from: Point, to: Point, zoomFactor: number): void {
     const { center, scale } = this.getView();
     const fitScale = this.getFitScale();
-    const nextScale = clampValue(
+    const nextScale = clamp(
       scale * zoomFactor,
       Math.min(MIN_SCALE_DP, fitScale, scale),
       Math.max(MAX_SCALE_DP, fitScale, scale),
@@ -97,7 +97,7 @@ export class OrbitCamera {
     const magnitudes = createVector((axis) => Math.abs(direction[axis]));
     const limit = getDotProduct(size, magnitudes) / 2;
     const offset = getDotProduct(addScaledVector(this.target, center, -1), direction);
-    const nextOffset = clampValue(offset + distance, -limit, limit);
+    const nextOffset = clamp(offset + distance, -limit, limit);
     this.target = addScaledVector(this.target, direction, nextOffset - offset);
   }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { type Orientation, projectPosition } from './cameraView';
 import type { EditorMode } from '../editor/paintTarget';
 import {
@@ -6,7 +7,7 @@ import {
   getPartUvRect,
   getTexturePlanePosition,
 } from '../geometry/modelGeometry';
-import { clampValue, createVector, type Rect, type Size, type Vector } from '../geometry/vectors';
+import { createVector, type Rect, type Size, type Vector } from '../geometry/vectors';
 import { TEXTURE_SIZE } from '../skin/pixels';
 import { BODY_PARTS, type BodyPart, type Layer, type SkinModel } from '../skin/types';
 
@@ -89,7 +90,7 @@ export function getEditorFitRect(mode: EditorMode, viewport: Rect, sideMargin = 
   const width = viewport.width - 2 * sideMargin;
   const height = viewport.height - 2 * MARGIN_DP;
   // The texture clears the row of controls below it, unless that would halve its size.
-  const reservedHeight = mode === '2d' ? clampValue(height / 2, 0, CONTROL_ROW_HEIGHT_DP) : 0;
+  const reservedHeight = mode === '2d' ? clamp(height / 2, 0, CONTROL_ROW_HEIGHT_DP) : 0;
   return {
     x: viewport.x + sideMargin,
     y: viewport.y + MARGIN_DP,

@@ -14,10 +14,6 @@ export type Rect = Point & Size;
 /** Model space, in texture pixels: x points to the character's left, y up and z to its front. */
 export type Vector = readonly [x: number, y: number, z: number];
 
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }

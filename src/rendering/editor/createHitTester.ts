@@ -1,6 +1,7 @@
 import { Box3, type Camera, Raycaster, Vector2, Vector3 } from 'three';
 
 import type { DisplayOptions } from './displayOptions';
+import { clamp } from '../../core/clamp';
 import type { PixelHit } from '../../core/editor/paintTarget';
 import {
   type FaceQuad,
@@ -8,7 +9,7 @@ import {
   getQuadOffset,
   getQuadPosition,
 } from '../../core/geometry/modelGeometry';
-import { clampValue, type Point, type Size, type Vector } from '../../core/geometry/vectors';
+import { type Point, type Size, type Vector } from '../../core/geometry/vectors';
 import { getPixelIndex } from '../../core/skin/pixels';
 import { BODY_PARTS, FACE_SIDES } from '../../core/skin/types';
 import { type Face, getFace } from '../../core/skin/uvLayout';
@@ -41,8 +42,8 @@ function getPixelHit({ sides }: Collider, position: Vector): PixelHit | null {
   if (!side) return null;
   const { face, quad } = side;
   const { x, y, width, height } = face.uvRect;
-  const column = clampValue(Math.floor(getQuadOffset(quad, 'column', position)), 0, width - 1);
-  const row = clampValue(Math.floor(getQuadOffset(quad, 'row', position)), 0, height - 1);
+  const column = clamp(Math.floor(getQuadOffset(quad, 'column', position)), 0, width - 1);
+  const row = clamp(Math.floor(getQuadOffset(quad, 'row', position)), 0, height - 1);
   return { face, pixelIndex: getPixelIndex(x + column, y + row) };
 }
 
