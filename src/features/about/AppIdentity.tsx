@@ -1,0 +1,43 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { Image, View } from 'react-native';
+
+import { GridLines, RulerTicks } from '../../ui/GridLines';
+import { Text } from '../../ui/Text';
+import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
+
+const LOGO_SIZE_DP = 64;
+
+export function AppIdentity(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <GridLines color="matLine" />
+      <RulerTicks />
+      <Image aria-hidden source={require('../../../assets/favicon.png')} style={styles.logo} />
+      <View style={styles.texts}>
+        <Text variant="title" color="onMat">
+          {Constants.expoConfig?.name}
+        </Text>
+        <Text variant="caption" color="onMatMuted">
+          Version {Constants.expoConfig?.version}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingBottom: SPACING.lg,
+    borderRadius: CORNER_RADIUS,
+    overflow: 'hidden',
+    backgroundColor: colors.mat,
+  },
+  logo: { width: LOGO_SIZE_DP, height: LOGO_SIZE_DP },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,2 @@
+export { BackupSection } from './BackupSection';
+export { useBackupActions } from './useBackupActions';
