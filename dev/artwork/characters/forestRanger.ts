@@ -1,0 +1,144 @@
+import type { LibraryCharacter } from '../character';
+
+export const forestRanger: LibraryCharacter = {
+  id: 'forest-ranger',
+  title: 'Forest Ranger',
+  tags: ['fantasy', 'adventure'],
+  model: 'slim',
+  palette: {
+    abcd: ['#79b85c', '#4c9150', '#336d4a', '#224a3f'],
+    1234: ['#ffab5e', '#ea7a38', '#bd512e', '#84352a'],
+    stur: ['#ffe2c6', '#f3c4a1', '#d69d82', '#efa98c'],
+    w: ['#ffffff'],
+    k: ['#30202a'],
+    xy: ['#237a57', '#6fd18a'],
+    efgh: ['#c99459', '#9f6a3f', '#744730', '#4b2e27'],
+    ij: ['#f3e9cc', '#cbbb98'],
+    z: ['#ffd95e'],
+    m: ['#e8534a'],
+  },
+  base: {
+    head: `
+      3
+      3
+      32122122 21221212 33333333
+      32212213 2123ss12 33333333
+      3322s22t 2kksskk2 33333333
+      4332tsts twxssxwt 33333333
+      43323tss rwyssywr 33333333
+      44334uts tsssssst 44444444
+
+      33333333 44444444
+      33333333 44444444
+      22222222 uuuuuuuu
+      22222222 uuuuuuuu
+      22222222 uttttttu
+      22222222 uttttttu
+      22222222 tttttttt
+      22222222 tttttttt`,
+    body: `
+      jjjj jjuttujj jjjjjjjj
+      gffg fiittiif gffffffg
+      gffg feejjeef gfeffefg
+      gffg feeggeef gfeffefg
+      gffg ffeiieff gffffffg
+      hggh gffggffg gffffffg
+      hggh gffiiffg hggggggh
+      hhhh hhhzzhhh hhhhhhhh
+      cbbc babccbab cbbbbbbc
+      cbbc babccbab cbabbabc
+      dccd cbbddbbc cbbbbbbc
+      dddd dccddccd dccccccd
+
+      jjjuujjj hhhhhhhh`,
+    rightArm: `
+      jiij iii iii
+      jiij iii iii
+      jiij iij iij
+      jiij jij jij
+      jjjj jjj jjj
+      tsst sst sst
+      tsst sst sst
+      gffg fef fef
+      gffg fef fef
+      hggh ggg ggg
+      tsst sgs sgs
+      utts tst tst
+
+      iii ttt`,
+    rightLeg: `
+      dccd cbbd dccd
+      hggh
+      hggh gffg hggh
+      hggh gfgg hggh
+      hggh
+      h
+      gffg
+      gffg fief gffg
+      gffg feif gffg
+      gffg fief gffg
+      gfff feef gffg
+      h
+
+      hhhh hhhh`,
+  },
+  outer: {
+    head: `
+      dccbbbab bbaaaabb dcbbbbcd
+      ccbbabba aa.1.2aa ccbaabcc
+      dcbbbba. a121...a cbbaabbc
+      dccbbba. 12.....1 dcbbbbcd
+      dcbsbba. 2....... dccbbccd
+      ddctsb.. ........ ddcbbcdd
+      ddccbba. .......2 ddccccdd
+      dddcccbb b.....21 dddccddd
+
+      dccbbccd dddddddd
+      ccbbbbcc dddddddd
+      cbbaabbc d......d
+      cbbaabbc d......d
+      cbabbabc c......c
+      bbabbabb c......c
+      bbbaabbb c......c
+      baaaaaab b......b`,
+    body: `
+      baab abbzzb12 bmimaabb
+      cbbc bbc..c21 cimibbbc
+      dccd ch....32 cbgfgbbc
+      .... ..h...21 cbgefbac
+      .... ...h..32 dcbgefbc
+      .... ....z.zz dcbhzzcd
+      .... .....h.2 dcbcgefd
+      .... ........ dccbgffd
+      .fe. fe...... dcbcchhd
+      .gf. gz...... dcbccbcd
+      .... ........ ddcbbcdd
+      .... ........ ddccccdd
+
+      bbbbbbbb ........
+      ab....ba ........
+      ab....ba ........
+      abb...12 ........`,
+    rightArm: `
+      baab bab bab
+      cbbb bba bba
+      dcbc cbc cbc
+      .d.d .d. .d.
+      .
+      .
+      feef efe efe
+      gzfg fif fif
+      gffg gfg gfg
+
+      aab ...`,
+    rightLeg: `
+      cbbc bab. .... cdcd
+      dcbd cb.. .... dcdd
+      .dc. d... .... d.d.
+      .
+      .
+      .
+      feef
+      g.gf g..g g.gf gffg`,
+  },
+};

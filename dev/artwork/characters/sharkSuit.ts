@@ -1,0 +1,141 @@
+import type { LibraryCharacter } from '../character';
+
+export const sharkSuit: LibraryCharacter = {
+  id: 'shark-suit',
+  title: 'Shark Suit',
+  tags: ['animals', 'cute'],
+  model: 'classic',
+  palette: {
+    abcd: ['#8cc4f0', '#5c9bdb', '#4273b8', '#32508c'],
+    efg: ['#ffffff', '#e3edf8', '#b4c6e0'],
+    123: ['#ffe38a', '#eebb55', '#c48a3c'],
+    stur: ['#ffdcbd', '#f2bf9b', '#d6987d', '#f7a394'],
+    k: ['#1a1f38'],
+    w: ['#ffffff'],
+    x: ['#3a78c9'],
+    mn: ['#e85a6e', '#b03554'],
+    y: ['#ffd34d'],
+  },
+  base: {
+    head: `
+      3
+      3
+      33333333 22222222 33333333
+      33222212 21121221 33333333
+      3332222t 2s2ss1s2 33333333
+      333222ts swxssxws 33333333
+      33322tss rssssssr 33333333
+      3333uuts tssnnsst 33333333
+
+      22222222 33333333
+      22222222 33333333
+      22222222 uuuuuuuu
+      22222222 uuuuuuuu
+      22222222 uuuuuuuu
+      22222222 uuuuuuuu
+      22222222 tttttttt
+      22222222 tttttttt`,
+    body: `
+      cccc cgffffgc cccccccc
+      cbbc bfeeeefb cbbbbbbc
+      cbbc bfeeeefb cbabbabc
+      cbbc feeeeeef cbabbabc
+      cbbc feeeeeef cbabbabc
+      cbbc feeeeeef bbbbbbbb
+      dcbc feeeeeef cbbbbbbc
+      dccc ffeeeeff cbbbbbbc
+      cbbc bfeeeefb cbabbabc
+      cbbc bffeeffb cbbbbbbc
+      dccd cbffffbc ccbbbbcc
+      dccd ccgffgcc dccccccd
+
+      cbbffbbc dddddddd`,
+    rightArm: `
+      baab
+      bbab baaf ffff bbab
+      cbbb bbbf eeee cbbb
+      cbbc cbbf eeee cbbc
+      ccbc bcbf eeee ccbc
+      bbab babf eeee bbab
+      cbbb bbbf ffff cbbb
+      cbbc cbbg ffff cbbc
+      dccd
+      d
+      tsst
+      utts
+
+      baab tttt`,
+    rightLeg: `
+      cbbc bbff cbbc
+      cbab babf cbbc
+      cbab babb cbab
+      cbbc bbbc cbbc
+      ccbc cbcc dccd
+      cbbb baab cbbc
+      cbbc bbab cbbc
+      cbbc
+      dccd
+      d
+      b
+      f
+
+      cccc gggg`,
+  },
+  outer: {
+    head: `
+      cbbbbbab baaaaaab cbbddbbc
+      cbbbbbbk kbbbbbbk cbcddcbc
+      ccbbbbbf nmmmmmmn cbcddcbc
+      cbdbdbfn e.e..e.e ccbddbcc
+      cbdbdbfn ........ dcbbbbcd
+      dcbbbffn ........ dccbbccd
+      dccffeen e......e ddccccdd
+      ddgfffef me....em dddccddd
+
+      ccbddbcc dddddddd
+      cbcddcbc dddddddd
+      cbcddcbc g......g
+      bbcddcbb g......g
+      bbaddabb g......g
+      bbaccabb g......g
+      baaaaaab f......f
+      baaaaaab f......f`,
+    body: `
+      .... ...gg... cbbccbbc
+      .... ...y.... .ccaacc.
+      .... ........ ...dd...
+      .... ........ ...dd...
+      .... ........ ..cddc..
+      .... ........ ..dddd..
+      .
+      .
+      emme emmeemme emmeemme
+      emme emmeemme emmeemme
+      gnng gnnggnng gnnggnng`,
+    rightArm: `
+      .
+      .
+      .
+      .
+      .
+      c... .... .... ...c
+      cb.. .... .... ...c
+      cbab baab .... cbbc
+      dcbb cbbc cccc dccd
+      ddc. .... .... ...d
+      dd.. .... .... ....`,
+    rightLeg: `
+      .... .... .... dc..
+      .... .... .... dc..
+      .... .... .... d...
+      .... .... .... dd..
+      .... .... .... .dd.
+      .
+      .
+      .
+      .
+      cbba baab cbbc
+      cbbb kbbk cbbc
+      gffm emem gffg`,
+  },
+};
