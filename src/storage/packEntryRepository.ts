@@ -9,6 +9,7 @@ import type { EntryInput, PackEntry } from '../core/pack/types';
 import type { ProgressListener } from '../core/progress';
 import { createSkinName, type LocalSkin } from '../core/skin/localSkin';
 import { computeTextureChecksum } from '../core/skin/pixels';
+import type { SkinTexture } from '../core/skin/types';
 
 interface RemovedEntry {
   entry: PackEntry;
@@ -43,8 +44,11 @@ export interface PackEntryRepository {
     entries: PackEntry[],
     onProgress?: ProgressListener,
   ): Promise<void>;
-  /** Creates a local skin from the entry and makes it the entry's source. */
-  copyEntryToMySkins(packId: string, entryId: string): Promise<LocalSkin>;
+  /**
+   * Creates a local skin from the entry and makes it the entry's source. If `texture` differs from
+   * the entry's own, the skin takes it and the entry reports a changed source.
+   */
+  copyEntryToMySkins(packId: string, entryId: string, texture?: SkinTexture): Promise<LocalSkin>;
 }
 
 /** Throws `LIMIT_EXCEEDED` unless the pack has room for `addedCount` more entries. */
@@ -187,16 +191,17 @@ export function createPackEntryRepository(
         }
       }),
 
-    copyEntryToMySkins: (packId, entryId) =>
+    copyEntryToMySkins: (packId, entryId, texture) =>
       database.runTransaction(['skins', 'packs'], async (transaction) => {
         const entry = await selectEntry(transaction, packId, entryId);
+        const { pixels, model } = texture ?? entry;
         const timestamp = new Date().toISOString();
         const skin: LocalSkin = {
           id: createUuid(),
           name: createSkinName(entry.localName),
-          model: entry.model,
-          pixels: entry.pixels,
-          checksum: computeTextureChecksum(entry),
+          model,
+          pixels,
+          checksum: computeTextureChecksum({ pixels, model }),
           source: 'import',
           sourceRef: null,
           createdAt: timestamp,
@@ -206,7 +211,7 @@ export function createPackEntryRepository(
         await updateEntryTexture(transaction, {
           ...entry,
           sourceSkinId: skin.id,
-          sourceChecksum: skin.checksum,
+          sourceChecksum: computeTextureChecksum(entry),
         });
         return skin;
       }),

@@ -40,7 +40,8 @@ export interface PackRepository extends PackEntryRepository {
    * that was never edited.
    */
   createDraft(): Promise<string>;
-  createPack(name: string, inputs: EntryInput[], onProgress?: ProgressListener): Promise<string>;
+  /** Creates an unnamed pack with entries. */
+  createPack(inputs: EntryInput[], onProgress?: ProgressListener): Promise<string>;
   /** Stores the content of `mcpack` under `identity`. */
   importPack(
     mcpack: Mcpack,
@@ -71,8 +72,8 @@ export function createPackRepository(database: Database, createUuid: () => strin
     return id;
   }
 
-  function insertEmptyPack(transaction: SqlExecutor, name: string): Promise<string> {
-    const content = { name, creator: '', description: '', entries: [] };
+  function insertEmptyPack(transaction: SqlExecutor): Promise<string> {
+    const content = { name: '', creator: '', description: '', entries: [] };
     return insertWithNewIds(transaction, { ...content, ...createPackIdentity(createUuid) });
   }
 
@@ -98,14 +99,14 @@ export function createPackRepository(database: Database, createUuid: () => strin
           `DELETE FROM packs WHERE revision = 0
           AND NOT EXISTS (SELECT 1 FROM pack_entries WHERE pack_id = packs.id)`,
         );
-        const packId = await insertEmptyPack(transaction, '');
+        const packId = await insertEmptyPack(transaction);
         await transaction.execute('UPDATE packs SET revision = 0 WHERE id = ?', [packId]);
         return packId;
       }),
 
-    createPack: (name, inputs, onProgress) =>
+    createPack: (inputs, onProgress) =>
       database.runTransaction(['packs'], async (transaction) => {
-        const packId = await insertEmptyPack(transaction, name);
+        const packId = await insertEmptyPack(transaction);
         await appendEntries(transaction, packId, inputs, createUuid, onProgress);
         return packId;
       }),
@@ -128,7 +129,7 @@ export function createPackRepository(database: Database, createUuid: () => strin
     duplicatePack: (packId, onProgress) =>
       database.runTransaction(['packs'], async (transaction) => {
         const pack = await selectPack(transaction, packId);
-        const name = createName(pack.name, ' copy').trim();
+        const name = createName(pack.name) && createName(pack.name, ' copy');
         return insertWithNewIds(
           transaction,
           { ...pack, ...createPackIdentity(createUuid), name },

@@ -9,12 +9,7 @@ import type { Mcpack } from './types';
 import { hasErrorCode } from '../CodedError';
 import { assertWithinLimit } from '../limits';
 import type { ProgressListener } from '../progress';
-import {
-  type DecodedSkin,
-  decodeSkinPng,
-  InvalidDimensionsError,
-  type SkinNormalization,
-} from '../skin/skinPng';
+import { type DecodedSkin, decodeSkinPng, InvalidDimensionsError } from '../skin/skinPng';
 import type { SkinModel } from '../skin/types';
 import { truncateCodePoints } from '../text/normalization';
 
@@ -42,7 +37,7 @@ export interface ParsedMcpack {
   /** Text that was shortened or given a suffix. */
   changedTexts: { before: string; after: string }[];
   /** Entries whose pixels differ from the file's. */
-  adjustedEntries: { localName: string; appliedNormalizations: SkinNormalization[] }[];
+  adjustedEntries: (DecodedSkin & { localName: string })[];
 }
 
 const MODELS_BY_GEOMETRY = new Map<string, SkinModel>([
@@ -142,8 +137,7 @@ async function readPack(
       const localName = fitText(text.getSkinName(skin), allocateName);
       const model = getDeclaredModel(skin) ?? texture.model;
       result.pack.entries.push({ id: String(index), localName, model, pixels });
-      if (appliedNormalizations.length > 0)
-        result.adjustedEntries.push({ localName, appliedNormalizations });
+      if (appliedNormalizations.length > 0) result.adjustedEntries.push({ ...texture, localName });
     }
     await onProgress?.({ completedCount: index + 1, totalCount: skins.length });
   }
