@@ -31,6 +31,7 @@ export interface PixelLocation {
 export async function getPixelPoint(page: Page, location: PixelLocation): Promise<Point> {
   const { mode, x, y, model = 'classic', isolatedPart = null, side } = location;
   await page.getByTestId('editor-canvas').locator('canvas').waitFor();
+  await page.getByTestId('double-tap-guard').waitFor({ state: 'hidden' });
   const viewport = await page
     .getByTestId('editor-viewport')
     .filter({ visible: true })

@@ -1,11 +1,13 @@
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { getPartBox } from '../../core/geometry/modelGeometry';
 import { BODY_PARTS, type BodyPart } from '../../core/skin/types';
+import { Icon } from '../../ui/Icon';
 import { BODY_PART_LABELS } from '../../ui/skinLabels';
-import { CORNER_RADIUS, createThemedStyles, useTheme } from '../../ui/theme';
+import { type ColorName, CORNER_RADIUS, createThemedStyles, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface PartZoomBarProps {
@@ -16,11 +18,12 @@ interface PartZoomBarProps {
 }
 
 interface FigureIconProps {
-  highlightedPart: BodyPart | null;
-  color: string;
+  highlightedPart: BodyPart;
+  color: ColorName;
 }
 
 function FigureIcon({ highlightedPart, color }: FigureIconProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Svg width={20} height={32} viewBox="-10 -32 20 32">
       {BODY_PARTS.map((bodyPart) => {
@@ -34,8 +37,8 @@ function FigureIcon({ highlightedPart, color }: FigureIconProps): ReactElement {
             y={-center[1] - height / 2}
             width={width}
             height={height}
-            fill={color}
-            opacity={(highlightedPart ?? bodyPart) === bodyPart ? 1 : 0.22}
+            fill={colors[color]}
+            opacity={highlightedPart === bodyPart ? 1 : 0.22}
           />
         );
       })}
@@ -46,11 +49,17 @@ function FigureIcon({ highlightedPart, color }: FigureIconProps): ReactElement {
 /** Zooms the 2D texture to a body part with one tap. */
 export function PartZoomBar({ zoomedPart, hiddenParts, onZoom }: PartZoomBarProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Zoom"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+    >
       {[null, ...BODY_PARTS].map((bodyPart) => {
         const isSelected = bodyPart === zoomedPart;
+        const color = isSelected ? 'onSelected' : 'text';
         const name = bodyPart ? BODY_PART_LABELS[bodyPart].toLowerCase() : 'whole skin';
         return (
           <Touchable
@@ -62,10 +71,11 @@ export function PartZoomBar({ zoomedPart, hiddenParts, onZoom }: PartZoomBarProp
             style={[styles.button, isSelected && styles.selected]}
             onPress={() => onZoom(bodyPart)}
           >
-            <FigureIcon
-              highlightedPart={bodyPart}
-              color={isSelected ? colors.onSelected : colors.text}
-            />
+            {bodyPart ? (
+              <FigureIcon highlightedPart={bodyPart} color={color} />
+            ) : (
+              <Icon source={ZoomOut} color={color} />
+            )}
           </Touchable>
         );
       })}

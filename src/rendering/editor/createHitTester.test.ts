@@ -5,7 +5,7 @@ import { projectPosition } from '../../core/camera/cameraView';
 import { getEditorSubject } from '../../core/camera/framing';
 import { OrbitCamera } from '../../core/camera/OrbitCamera';
 import { interpolateHits } from '../../core/geometry/interpolateHits';
-import { getPixelIndex, getPixelX, getPixelY, PIXEL_COUNT } from '../../core/skin/pixels';
+import { getPixelX, getPixelY, PIXEL_COUNT } from '../../core/skin/pixels';
 import { BODY_PARTS, LAYERS, SKIN_MODELS } from '../../core/skin/types';
 import { getFaceAtPixel, listFaces } from '../../core/skin/uvLayout';
 import { createThreeCamera } from '../gl/createThreeCamera';

@@ -81,21 +81,21 @@ export const SKIN_FRAGMENT_SHADER = /* glsl */ `
 
     vec3 checker = vEmptyColor * (1.0 - 0.1 * mod(center.x + center.y, 2.0));
     vec4 color = vec4(isPainted ? paint.rgb : checker, 1.0);
-    vec3 lineColor = dot(color.rgb, vec3(0.3, 0.59, 0.11)) > 0.25 ? DARK_LINE : LIGHT_LINE * 0.7;
     vec4 pixelDistances = getEdgeDistances(vec4(center - 0.5, center + 0.5), texelSize);
     vec4 faceDistances = getEdgeDistances(vTexelBounds, texelSize);
     // Lines would fill pixels that are only a few dp wide.
     vec4 gridFade = smoothstep(2.0, 9.0, texelSize).xyxy;
-    float lineOpacity = gridOpacity;
 
     if (kind == ${SURFACE_KINDS.emptyGrid}) {
-      // A light line with a dark core is visible over any Base color.
-      color = drawEdges(vec4(0.0), LIGHT_LINE, pixelDistances, vec4(0.9), 0.16 * gridFade);
-      lineColor = DARK_LINE;
-      lineOpacity = 0.18;
+      // A light line beside a dark one is visible over any Base color.
+      vec4 isTopLeft = vec4(1.0, 1.0, 0.0, 0.0);
+      color = drawEdges(vec4(0.0), LIGHT_LINE, pixelDistances, vec4(0.7), 0.3 * gridFade * isTopLeft);
+      color = drawEdges(color, DARK_LINE, pixelDistances, vec4(0.7), 0.25 * gridFade * isTopLeft.zwxy);
+    } else if (gridOpacity > 0.0) {
+      vec3 lineColor = dot(color.rgb, vec3(0.3, 0.59, 0.11)) > 0.25 ? DARK_LINE : LIGHT_LINE * 0.7;
+      color = drawEdges(color, lineColor, pixelDistances, vec4(0.4), gridOpacity * gridFade);
     }
-    color = drawEdges(color, lineColor, pixelDistances, vec4(0.4), lineOpacity * gridFade);
-    color = drawEdges(color, lineColor, faceDistances, 0.4 + 0.7 * vEdgeOpacities, vEdgeOpacities);
+    color = drawEdges(color, DARK_LINE, faceDistances, 0.4 + 0.7 * vEdgeOpacities, vEdgeOpacities);
     if (kind == ${SURFACE_KINDS.dimmed}) color *= isPainted ? 0.35 : 0.16;
 
     if (isInFootprint(center)) {
