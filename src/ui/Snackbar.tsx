@@ -98,6 +98,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 480,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.inverseSurface,
     pointerEvents: 'box-none',
