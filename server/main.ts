@@ -5,6 +5,7 @@ import { readServerSettings } from './settings';
 
 /** How long requests in progress may delay a shutdown. */
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function startServer(): Promise<void> {
   const settings = readServerSettings();
@@ -17,6 +18,8 @@ async function startServer(): Promise<void> {
     process.on(signal, () => {
       app.log.info({ signal }, 'shutting down');
       setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+      // close() waits for keep-alive connections whose requests finish after the call.
+      setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
       app.close().catch(reportFatalError);
     });
   }

@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import { type AnyObjectSchema, type InferType, number, object, string, ValidationError } from 'yup';
 
 import { CodedError } from '../src/core/CodedError';
@@ -9,6 +11,13 @@ const httpUrlSchema = string()
     message: '${path} must be an http:// or https:// URL, received ${originalValue}',
     test: (value) => value === undefined || normalizeBaseUrl(value) !== null,
   });
+
+const proxyListSchema = string().test({
+  message: '${path} must list IP addresses or CIDR ranges, received ${originalValue}',
+  test: (value) =>
+    value === undefined ||
+    value.split(',').every((range) => isIP(range.trim().replace(/\/\d+$/, ''))),
+});
 
 const integerSchema = number()
   .typeError('${path} must be an integer, received ${originalValue}')
@@ -22,10 +31,10 @@ const databaseSettingsSchema = object({
 });
 
 const serverSettingsSchema = databaseSettingsSchema.shape({
-  HOST: string().default('localhost'),
+  HOST: string().default('127.0.0.1'),
   PORT: integerSchema.min(0).max(65_535).default(3000),
   PUBLIC_BASE_URL: httpUrlSchema,
-  TRUSTED_PROXIES: string(),
+  TRUSTED_PROXIES: proxyListSchema,
   PLAYER_NAME_ORIGIN: httpUrlSchema.default('https://api.minecraftservices.com'),
   PLAYER_PROFILE_ORIGIN: httpUrlSchema.default('https://sessionserver.mojang.com'),
   PLAYER_TEXTURE_ORIGIN: httpUrlSchema.default('https://textures.minecraft.net'),

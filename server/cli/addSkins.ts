@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { parseSkinMetadata } from './parseSkinMetadata';
 import { computeContentHash, readSkinFile, renderSkinImages } from './skinFiles';
+import { hasErrorCode } from '../../src/core/CodedError';
 import { assertWithinLimit } from '../../src/core/limits';
 import { encodePng } from '../../src/core/png/pngCodec';
 import { createSkinName } from '../../src/core/skin/localSkin';
@@ -16,9 +17,10 @@ export interface Submission {
   isApproved: boolean;
 }
 
-/** For a duplicate, `skin` is the stored one. */
 export type SubmissionResult = { filePath: string } & (
-  { outcome: 'added' | 'duplicate'; skin: SkinRecord } | { outcome: 'failed'; reason: string }
+  | { outcome: 'added'; skin: SkinRecord }
+  | { outcome: 'duplicate'; skin: SkinRecord; storedSkin: SkinRecord }
+  | { outcome: 'failed'; reason: string }
 );
 
 interface Candidate {
@@ -69,13 +71,14 @@ async function storeCandidates(
   const insertedIds = await repository.insertSkins(newCandidates.map(renderRecord));
   const storedSkins = await repository.findSkinsByContentHash(contentHashes);
   return candidates.map((candidate) => {
-    const { filePath } = candidate;
-    const skin = storedSkins.get(candidate.contentHash);
-    if (!skin) {
-      return { filePath, outcome: 'failed', reason: `id ${candidate.skin.id} has another image` };
+    const { filePath, skin } = candidate;
+    const storedSkin = storedSkins.get(candidate.contentHash);
+    if (!storedSkin) {
+      return { filePath, outcome: 'failed', reason: `id ${skin.id} belongs to another image` };
     }
-    const isAdded = insertedIds.has(skin.id) && newCandidates.includes(candidate);
-    return { filePath, outcome: isAdded ? 'added' : 'duplicate', skin };
+    return insertedIds.has(skin.id) && newCandidates.includes(candidate)
+      ? { filePath, outcome: 'added', skin }
+      : { filePath, outcome: 'duplicate', skin, storedSkin };
   });
 }
 
@@ -91,7 +94,8 @@ export async function addSkins(
     try {
       candidates.push(await readCandidate(submission, currentTime));
     } catch (error) {
-      const reason = (error as Error).message;
+      const { message } = error as Error;
+      const reason = hasErrorCode(error, 'INVALID_PNG') ? `not a valid PNG (${message})` : message;
       failures.push({ filePath: submission.filePath, outcome: 'failed', reason });
     }
   }

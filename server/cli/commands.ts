@@ -1,36 +1,16 @@
-import { addSkins, type SubmissionResult } from './addSkins';
+import { addSkins } from './addSkins';
 import { CurationError } from './CurationError';
-import { listSubmissions } from './listSubmissions';
+import { formatSkin, printResult } from './output';
 import { parseSkinMetadata } from './parseSkinMetadata';
 import { renderSkinImages } from './skinFiles';
 import { assertWithinLimit } from '../../src/core/limits';
 import { decodePng } from '../../src/core/png/pngCodec';
-import { normalizeLine } from '../../src/core/text/normalization';
 import type { LibraryRepository, SkinRecord } from '../library/libraryRepository';
-
-const IMPORT_BATCH_SIZE = 100;
 
 interface MetadataOptions {
   title?: string;
   tags?: string;
   model?: string;
-}
-
-function formatSkin({ id, approvedAt, model, title, tags }: SkinRecord): string {
-  return [id, approvedAt ? 'approved' : 'pending', model, title, tags.join()].join('\t');
-}
-
-/** File names come from strangers, so `normalizeLine` removes their terminal control codes. */
-function printResult(result: SubmissionResult): void {
-  if (result.outcome === 'added') {
-    console.log(formatSkin(result.skin));
-  } else if (result.outcome === 'failed') {
-    console.error(normalizeLine(`${result.filePath}: ${result.reason}`));
-  } else {
-    const { id, title, approvedAt } = result.skin;
-    const status = approvedAt ? 'approved' : 'pending';
-    console.error(normalizeLine(`${result.filePath}: duplicate of ${id} ("${title}", ${status})`));
-  }
 }
 
 /** Throws unless every id exists, so that a mistyped id changes nothing. */
@@ -54,33 +34,6 @@ export async function runAddCommand(
   const [result] = await addSkins(repository, [{ filePath, metadata, isApproved: !pending }]);
   printResult(result);
   if (result.outcome !== 'added') process.exitCode = 1;
-}
-
-export async function runImportCommand(
-  repository: LibraryRepository,
-  directory: string,
-): Promise<void> {
-  const { submissions, failures } = await listSubmissions(directory);
-  if (submissions.length + failures.length === 0) {
-    throw new CurationError(`${directory} contains no PNG file`);
-  }
-  const counts = { approved: 0, pending: 0, duplicate: 0, failed: failures.length };
-  failures.forEach(printResult);
-
-  // One approval time for the whole import keeps the index's order in the library.
-  const startTime = new Date().toISOString();
-  for (let offset = 0; offset < submissions.length; offset += IMPORT_BATCH_SIZE) {
-    const batch = submissions.slice(offset, offset + IMPORT_BATCH_SIZE);
-    for (const result of await addSkins(repository, batch, startTime)) {
-      printResult(result);
-      if (result.outcome === 'added') counts[result.skin.approvedAt ? 'approved' : 'pending']++;
-      else counts[result.outcome]++;
-    }
-    console.error(`Processed ${offset + batch.length}/${submissions.length} files`);
-  }
-  const summary = Object.entries(counts).map(([label, count]) => `${count} ${label}`);
-  console.error(`Import finished: ${summary.join(', ')}`);
-  if (counts.failed > 0) process.exitCode = 1;
 }
 
 export async function runListCommand(

@@ -3,11 +3,11 @@ import { Command } from 'commander';
 import {
   runAddCommand,
   runApproveCommand,
-  runImportCommand,
   runListCommand,
   runRemoveCommand,
   runUpdateCommand,
 } from './commands';
+import { runImportCommand } from './runImportCommand';
 import { openDatabase } from '../database/openDatabase';
 import { createLibraryRepository, type LibraryRepository } from '../library/libraryRepository';
 import { readDatabaseUrl } from '../settings';

@@ -10,8 +10,8 @@ const SOCKET_DIRECTORY = '/var/run/postgresql';
 export interface TestDatabase {
   url: string;
   query(sql: string, parameters?: unknown[]): Promise<QueryResultRow[]>;
-  /** Terminates this database's connections; no other database is affected. */
-  terminateConnections(): Promise<void>;
+  /** Terminates this database's connections, or only those that wait for a lock. */
+  terminateConnections(waitEventType?: 'Lock'): Promise<void>;
   setConnectionsAllowed(isAllowed: boolean): Promise<void>;
   drop(): Promise<void>;
 }
@@ -50,10 +50,11 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   return {
     url: url.href,
     query: (sql, parameters) => runQuery(url.href, sql, parameters),
-    terminateConnections: () =>
+    terminateConnections: (waitEventType) =>
       runAdminQuery(
         `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-         WHERE datname = '${name}' AND backend_type = 'client backend'`,
+         WHERE datname = '${name}' AND backend_type = 'client backend'
+         ${waitEventType ? `AND wait_event_type = '${waitEventType}'` : ''}`,
       ),
     setConnectionsAllowed: (isAllowed) =>
       runAdminQuery(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`),
