@@ -19,13 +19,19 @@ export function IncomingFileImporter(): ReactElement {
   const hasOpenSheet = useHasOpenSheet();
 
   const showImportedSkins = useEffectEvent((skinIdToOpen: string | null) => {
-    // A sheet can hold unsaved input, and would stay above another screen.
-    if (hasOpenSheet || (isEditorOpen && !skinIdToOpen))
+    if (hasOpenSheet || (isEditorOpen && !skinIdToOpen)) {
+      // A sheet can hold unsaved input, and would stay above another screen.
       showSnackbar({ title: 'Added to My Skins' });
-    else if (!skinIdToOpen) router.dismissTo('/skins');
-    // Removing the open editor makes it save, or ask first if it cannot.
-    else if (isEditorOpen) router.replace(`/skins/${skinIdToOpen}`);
-    else router.navigate(`/skins/${skinIdToOpen}`);
+    } else if (isEditorOpen) {
+      // Removing the open editor makes it save, or ask first if it cannot.
+      router.replace(`/skins/${skinIdToOpen}`);
+    } else if (skinIdToOpen) {
+      router.navigate(`/skins/${skinIdToOpen}`);
+    } else if (router.canDismiss()) {
+      router.dismissTo('/skins');
+    } else {
+      router.navigate('/skins');
+    }
   });
 
   const importFiles = useEffectEvent((files: InputFile[]) =>

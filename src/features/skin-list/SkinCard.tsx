@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import type { SkinSummary } from '../../core/skin/localSkin';
 import { useServices } from '../../services/useServices';
@@ -29,11 +29,27 @@ interface SkinCardProps {
 
 export function SkinCard({ skin, isSelected, onPress, onOpenMenu }: SkinCardProps): ReactElement {
   const styles = useStyles();
-  const { skinRepository } = useServices();
+  const { skinRepository, playLightHaptic } = useServices();
   const modifiedText = formatTimestamp(skin.updatedAt);
-  const openMenu = onOpenMenu && (() => onOpenMenu(skin));
+  const isLongPressRef = useRef(false);
+
+  function handleLongPress(): void {
+    isLongPressRef.current = true;
+    playLightHaptic();
+    onOpenMenu?.(skin);
+  }
+
+  function handleTouchEnd(event: GestureResponderEvent): void {
+    // A browser with a longer long-press delay would click the menu that opened under the finger.
+    if (isLongPressRef.current && event.cancelable) event.preventDefault();
+  }
+
   return (
-    <View style={styles.cell}>
+    <View
+      onTouchStart={() => (isLongPressRef.current = false)}
+      onTouchEnd={handleTouchEnd}
+      style={styles.cell}
+    >
       <Touchable
         testID="skin-card"
         role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -41,7 +57,7 @@ export function SkinCard({ skin, isSelected, onPress, onOpenMenu }: SkinCardProp
         aria-checked={isSelected}
         accessibilityHint={`${MODEL_LABELS[skin.model]}, ${modifiedText}`}
         onPress={() => onPress(skin)}
-        onLongPress={openMenu}
+        onLongPress={onOpenMenu && handleLongPress}
         style={[styles.card, isSelected && styles.selectedCard]}
       >
         <SkinThumbnail
@@ -67,11 +83,11 @@ export function SkinCard({ skin, isSelected, onPress, onOpenMenu }: SkinCardProp
           </View>
         )}
       </Touchable>
-      {openMenu && (
+      {onOpenMenu && (
         <IconButton
           icon={EllipsisVertical}
           label={`Options for ${skin.name}`}
-          onPress={openMenu}
+          onPress={() => onOpenMenu(skin)}
           style={styles.menuButton}
         />
       )}
