@@ -1,3 +1,4 @@
+export { describeAdjustments } from './describeAdjustments';
 export { IncomingFileImporter } from './IncomingFileImporter';
 export { readSkinFiles } from './readSkinFiles';
 export { useImportReport } from './useImportReport';
