@@ -68,7 +68,11 @@ export function BrowserRefreshControl({
     >
       {children}
       {offset > 0 && (
-        <View aria-hidden style={[styles.indicator, { transform: [{ translateY: offset }] }]}>
+        <View
+          aria-hidden
+          testID="pull-indicator"
+          style={[styles.indicator, { transform: [{ translateY: offset }] }]}
+        >
           {refreshing ? (
             <ActivityIndicator color={colors.selected} />
           ) : (

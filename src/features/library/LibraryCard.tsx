@@ -17,6 +17,7 @@ export const CARD_MARGIN_DP = SPACING.md / 2;
 
 interface LibraryCardProps extends DownloadPolicy {
   skin: LibrarySkin;
+  tileHeight: number;
   thumbnailLoader: ThumbnailLoader;
 }
 
@@ -44,6 +45,7 @@ function useThumbnailUri(
 
 export const LibraryCard = memo(function LibraryCard({
   skin,
+  tileHeight,
   thumbnailLoader,
   ...downloadPolicy
 }: LibraryCardProps): ReactElement {
@@ -66,7 +68,7 @@ export const LibraryCard = memo(function LibraryCard({
       onPress={openPreview}
       style={styles.card}
     >
-      <ThumbnailTile uri={uri} style={styles.tile} />
+      <ThumbnailTile uri={uri} style={{ height: tileHeight }} />
       <View style={styles.caption}>
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {skin.title}
@@ -98,7 +100,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tile: { width: '100%', aspectRatio: 0.84 },
   caption: { gap: 2, paddingHorizontal: 10, paddingVertical: SPACING.sm },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   tag: { flex: 1 },

@@ -8,9 +8,10 @@ import { CARD_MARGIN_DP, LibraryCard } from './LibraryCard';
 import type { LibrarySkin } from '../../core/contracts/librarySkin';
 import { MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui/theme';
 
-const PREFERRED_COLUMN_WIDTH_DP = 200;
+const PREFERRED_COLUMN_WIDTH_DP = 190;
+const TILE_HEIGHT_TO_COLUMN_WIDTH = 1.1;
 /** Keeps a whole card in view on a phone in landscape. */
-const MAX_COLUMN_WIDTH_TO_WINDOW_HEIGHT = 0.33;
+const MAX_TILE_HEIGHT_TO_WINDOW_HEIGHT = 0.29;
 
 interface LibraryGridProps extends DownloadPolicy {
   skins: LibrarySkin[];
@@ -32,21 +33,24 @@ export function LibraryGrid({
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const scrollOffsetRef = useRef(0);
-  const columnWidth = Math.min(
-    PREFERRED_COLUMN_WIDTH_DP,
-    width > MAX_CONTENT_WIDTH ? height * MAX_COLUMN_WIDTH_TO_WINDOW_HEIGHT : width,
+  const maxTileHeight =
+    width > MAX_CONTENT_WIDTH ? height * MAX_TILE_HEIGHT_TO_WINDOW_HEIGHT : Infinity;
+  const columnCount = Math.max(2, Math.round(width / PREFERRED_COLUMN_WIDTH_DP));
+  const tileHeight = Math.round(
+    Math.min((width / columnCount) * TILE_HEIGHT_TO_COLUMN_WIDTH, maxTileHeight),
   );
 
   const renderCard = useCallback<ListRenderItem<LibrarySkin>>(
     ({ item }) => (
       <LibraryCard
         skin={item}
+        tileHeight={tileHeight}
         thumbnailLoader={thumbnailLoader}
         canDownload={canDownload}
         refreshedAtMs={refreshedAtMs}
       />
     ),
-    [thumbnailLoader, canDownload, refreshedAtMs],
+    [tileHeight, thumbnailLoader, canDownload, refreshedAtMs],
   );
 
   const isBrowser = Platform.OS === 'web';
@@ -56,7 +60,7 @@ export function LibraryGrid({
       ref={ref}
       testID="library-grid"
       data={skins}
-      numColumns={Math.max(2, Math.round(width / columnWidth))}
+      numColumns={columnCount}
       keyExtractor={(skin) => skin.id}
       renderItem={renderCard}
       // Anchoring would hide newly approved skins above the viewport.

@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useMemo } from 'react';
-import { Image, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createPngDataUri } from '../../core/png/createPngDataUri';
 import type { NamedTexture } from '../../core/skin/namedTexture';
@@ -12,10 +12,11 @@ import { Button } from '../../ui/Button';
 import { describeSaveOutcome } from '../../ui/describeSaveOutcome';
 import { Sheet } from '../../ui/Sheet';
 import { useSnackbar } from '../../ui/Snackbar';
-import { CORNER_RADIUS, createThemedStyles } from '../../ui/theme';
+import { CORNER_RADIUS, SPACING } from '../../ui/theme';
+import { ThumbnailTile } from '../../ui/ThumbnailTile';
 import { useTask } from '../../ui/useTask';
 
-const IMAGE_HEIGHT_TO_WINDOW_HEIGHT = 0.38;
+const IMAGE_HEIGHT_TO_WINDOW_HEIGHT = 0.42;
 
 interface PictureSheetProps {
   png: Uint8Array;
@@ -32,12 +33,11 @@ export function PictureSheet({
   localSkinId,
   onDismiss,
 }: PictureSheetProps): ReactElement {
-  const styles = useStyles();
   const { height } = useWindowDimensions();
   const { fileExporter, thumbnailRepository } = useServices();
   const showSnackbar = useSnackbar();
   const { runTask } = useTask();
-  const source = useMemo(() => ({ uri: createPngDataUri(png) }), [png]);
+  const uri = useMemo(() => createPngDataUri(png), [png]);
 
   const exportPicture = (method: 'shareFile' | 'saveFile'): Promise<void> =>
     runTask('Exporting', async () => {
@@ -57,35 +57,39 @@ export function PictureSheet({
 
   return (
     <Sheet title="Picture" onDismiss={onDismiss}>
-      <Image
-        accessible
-        aria-label={`Picture of ${skin.name}`}
-        source={source}
-        resizeMode="contain"
-        style={[styles.image, { height: height * IMAGE_HEIGHT_TO_WINDOW_HEIGHT }]}
+      <ThumbnailTile
+        uri={uri}
+        style={[styles.tile, { height: height * IMAGE_HEIGHT_TO_WINDOW_HEIGHT }]}
       />
-      <Button
-        variant="primary"
-        icon={Share2}
-        label="Share"
-        onPress={() => void exportPicture('shareFile')}
-      />
-      <Button
-        icon={Download}
-        label="Save to device"
-        onPress={() => void exportPicture('saveFile')}
-      />
-      {localSkinId !== null && (
+      <View style={styles.actions}>
         <Button
-          icon={ImageIcon}
-          label="Use as thumbnail"
-          onPress={() => void saveThumbnail(localSkinId)}
+          variant="primary"
+          icon={Share2}
+          label="Share"
+          onPress={() => void exportPicture('shareFile')}
+          style={styles.action}
         />
-      )}
+        <Button
+          icon={Download}
+          label="Save to device"
+          onPress={() => void exportPicture('saveFile')}
+          style={styles.action}
+        />
+        {localSkinId !== null && (
+          <Button
+            icon={ImageIcon}
+            label="Use as thumbnail"
+            onPress={() => void saveThumbnail(localSkinId)}
+            style={styles.action}
+          />
+        )}
+      </View>
     </Sheet>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  image: { width: '100%', borderRadius: CORNER_RADIUS, backgroundColor: colors.stage },
-}));
+const styles = StyleSheet.create({
+  tile: { borderRadius: CORNER_RADIUS },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -72,6 +72,6 @@ export function PreviewActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm, marginTop: 'auto' },
   button: { flex: 1 },
 });

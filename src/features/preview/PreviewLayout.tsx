@@ -40,7 +40,12 @@ export function PreviewLayout({ header, controls, children }: PreviewLayoutProps
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flex: 1, flexDirection: 'row' },
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  controls: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   sidePanel: {
     flexGrow: 0,
     width: SIDE_PANEL_WIDTH_DP,
@@ -48,5 +53,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  sideContent: { flexGrow: 1, justifyContent: 'center' },
+  sideContent: { flexGrow: 1 },
 }));

@@ -130,7 +130,7 @@ export function SkinPreview({ route, skin }: SkinPreviewProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   stage: { flex: 1, backgroundColor: colors.stage },
-  keepPixels: { position: 'absolute', left: SPACING.lg, bottom: SPACING.md },
+  keepPixels: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm },
   toggles: { flexDirection: 'row', gap: SPACING.sm },
   toggle: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 import type { PreviewRoute } from './previewRoute';
-import { createSkinName, type LocalSkin } from '../../core/skin/localSkin';
+import type { LocalSkin } from '../../core/skin/localSkin';
 import type { NamedTexture } from '../../core/skin/namedTexture';
 import type { Services } from '../../services/useServices';
 
@@ -9,15 +9,11 @@ export async function createSkinCopy(
   route: PreviewRoute,
   skin: NamedTexture,
 ): Promise<LocalSkin> {
-  if (route.source === 'entry') return packRepository.copyEntryToMySkins(route.packId, route.id);
-  const newSkin =
-    route.source === 'local'
-      ? {
-          ...(await skinRepository.getSkin(route.id)),
-          ...skin,
-          name: createSkinName(skin.name, ' copy'),
-        }
-      : { ...skin, source: route.source, sourceRef: route.id };
-  const [copy] = await skinRepository.createSkins([newSkin]);
+  if (route.source === 'entry')
+    return packRepository.copyEntryToMySkins(route.packId, route.id, skin);
+  if (route.source === 'local') return skinRepository.duplicateSkin(route.id, skin);
+  const [copy] = await skinRepository.createSkins([
+    { ...skin, source: route.source, sourceRef: route.id },
+  ]);
   return copy;
 }
