@@ -37,8 +37,9 @@ export function drawParallelogram(
   const uPerY = -rowX / determinant;
   const vPerX = -columnY / determinant;
   const vPerY = columnX / determinant;
-  const columnExitEdge = uPerX > 0 ? 1 : 0;
-  const rowExitEdge = vPerX > 0 ? 1 : 0;
+  // The reciprocal keeps the sign of zero, which a horizontal edge produces.
+  const columnExitEdge = 1 / uPerX > 0 ? 1 : 0;
+  const rowExitEdge = 1 / vPerX > 0 ? 1 : 0;
 
   const minY = originY + min(0, columnY * columnCount) + min(0, rowY * rowCount);
   const maxY = originY + max(0, columnY * columnCount) + max(0, rowY * rowCount);
