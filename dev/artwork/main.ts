@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { format } from 'prettier';
 
+import { createIconFiles } from './createIconFiles';
 import { createMediaFiles } from './createMediaFiles';
 
 async function writeFiles(
@@ -22,6 +23,7 @@ async function writeFiles(
 
 async function generateArtwork(): Promise<void> {
   await writeFiles(path.join(__dirname, '../media'), createMediaFiles());
+  await writeFiles(path.join(__dirname, '../../assets'), createIconFiles());
 }
 
 void generateArtwork();

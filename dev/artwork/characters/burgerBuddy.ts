@@ -15,17 +15,17 @@ export const burgerBuddy: LibraryCharacter = {
     w: ['#ffffff'],
     v: ['#dfe0ec'],
     k: ['#2a1820'],
-    opq: ['#5288d6', '#3a63ad', '#2b4380'],
+    opq: ['#4fd1bd', '#2ba39c', '#1f737c'],
     r: ['#ff9078'],
   },
   base: {
     head: `
-      cbbebbab baeaaaab cbebbabc
-      cebbbbeb bwkbbwkb cbbbbebc
-      dccbcbbb rkkbbkkr dccccccd
+      cbbebbab beaaaaeb cbebbabc
+      cebbbbeb bakaakab cbbbbebc
+      dcbbebbb brkaakrb dcbbbbcd
+      dccccccb cbbhhbbc dccccccd
       n
       gffg
-      z
       ijii
       dccbcbbb cbbbbbbc dccccccd
 
@@ -57,71 +57,72 @@ export const burgerBuddy: LibraryCharacter = {
       fwfw
       gwgw
       gvgv
-      cbbc
+      dccd
       baab
       bbab
       cbbc
-      dccd
-      v
-      vwww
-      vwwv
+      nmmn
+      cbbc
+      baab
+      cbbc
 
-      fwfw vvvv`,
+      fwfw cccc`,
     rightLeg: `
-      qppq
-      qppq
-      qppq poop qppq
-      qppq popp qppq
-      qqpq
-      qppq poop qppq
-      qppq
-      o
+      jiij
+      jiij
+      jiij
+      jiij idij jiij
+      jjij
+      jiij idij jiij
+      jiij idij jiij
+      d
       w
       hggh gwwg hggh
       hggf fwwf hggh
       v
 
-      qqqq vvvv
-      qqqq hhhh`,
+      jjjj vvvv
+      jjjj hhhh`,
   },
   outer: {
     head: `
       .
       .
       .
+      .
       mmnmmnmm mnmmmmnm mmnmmnmm
-      n..m..n. m....... .n....n.
-      yyyyyyyy yyyyyyyy yyyyyyyy
-      ..z...y. .y...yz. ..z..z..`,
+      gffgyyfg ffyyygff gfyyyyfg
+      jiijjzij ijiziiji jijzzjij
+      dcbbbbbb baaaaaab dcbbbbcd
+
+      ........ dccccccd`,
     body: `
-      .... .o.yy.o. .o....o.
-      .... .oy..yo. ..o..o..
-      .... .oooooo. ...oo...
-      .... .opypyo. ..p..p..
-      .... .oyzyzo. .p....p.
-      .... .ofggfo. ........
-      .... .opggpo. ........
-      pppp poooooop pppooppp
-      .... poooooop ...pp...
-      .... poqqqqop ..p..p..
+      .... .o.kk.o. ..oooo..
+      .... .o....o. ........
+      .... .oooooo. ........
+      .... .ooowwo. ........
+      .... .opoooo. ........
+      .... .oooooo. ........
+      .... .poooop. ........
+      wwww wwwwwwww wwwvvwww
+      .... poooooop ..w..w..
+      .... poqqqqop ..v..v..
       .... poppppop ........
       .... poooooop ........
 
+      .oooooo. ........
+      .o....o. ........
+      .o....o. ........
       .o....o. ........`,
     rightArm: `
       .
       .
       .
-      gffg
-      .
-      .
-      .
-      .
-      w`,
+      gffg`,
     rightLeg: `
       .... pooo .... ....
+      .... pooo .... ....
       .... qppp .... ....
-      .
       .
       .
       .

@@ -23,11 +23,11 @@ export const captainCoral: LibraryCharacter = {
       3
       3
       zyyzyyyy yyyzzyyy zyyyyyyz
-      32212213 2tsssks2 21222212
-      3322322t tkkskmmk 32233223
-      433232ts swxssnns 33233233
-      43323tss srssssst 43233234
-      44334gts tssccsst 43344334
+      32212213 2tssks22 21222212
+      3322322t tkksskkk 32233223
+      433232ts swxssmns 33233233
+      43323tss rwyssnns 43233234
+      44334gts tssrusst 43344334
 
       33333333 44444444
       33333333 44444444

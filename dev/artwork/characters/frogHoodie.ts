@@ -73,7 +73,7 @@ export const frogHoodie: LibraryCharacter = {
       efef
       uttu
       tsst
-      tsst sest uttu
+      tsst ssst uttu
       tsst
       fefe
       zyyz
@@ -84,9 +84,9 @@ export const frogHoodie: LibraryCharacter = {
   },
   outer: {
     head: `
-      cbbbbaww wwkbbkww cbbaabbc
-      cbbabbww wkkaakkw cbabbabc
-      ccbbbbbp pbbddbbp cbbbbbbc
+      cbbbbaab wkwbbwkw cbbaabbc
+      cbbabbbb wkwaawkw cbabbabc
+      ccbbbbbb pbbddbbp cbbbbbbc
       dcbbbbba a......a ccbbbbcc
       dccbbbba ........ dcbbbbcd
       dccbbbb. ........ dccbbccd
@@ -100,7 +100,7 @@ export const frogHoodie: LibraryCharacter = {
       bbaaaabb c......c
       cccbbccc c......c
       aaabbaaa c......c
-      wwabbaww b......b`,
+      aaabbaaa b......b`,
     body: `
       .... abc..cba cbbaabbc
       .... .bwccwb. dcbbbbcd

@@ -7,8 +7,8 @@ export const honeyBee: LibraryCharacter = {
   model: 'slim',
   palette: {
     abcd: ['#fff08a', '#ffd23f', '#f2a52b', '#c4742a'],
-    1234: ['#6b4447', '#472c38', '#30202d', '#1f1521'],
-    stur: ['#a86a48', '#915739', '#72402f', '#c26455'],
+    1234: ['#80524c', '#5c3a3e', '#402933', '#291c27'],
+    stur: ['#b97b54', '#a26645', '#7e4935', '#cf6f5c'],
     w: ['#ffffff'],
     k: ['#1a1220'],
     xy: ['#6b3a1f', '#d9922f'],

@@ -9,10 +9,11 @@ export const kickflip: LibraryCharacter = {
     abcd: ['#b99cff', '#9270ea', '#6d4fc4', '#4b3791'],
     efg: ['#ffc94d', '#f59f2e', '#c96f26'],
     123: ['#5c4038', '#3f2a2b', '#291b22'],
-    stu: ['#e8b387', '#d1976d', '#ad7355'],
+    stur: ['#e8b387', '#d1976d', '#ad7355', '#e08d76'],
     w: ['#ffffff'],
     v: ['#d5d8e8'],
-    x: ['#4a2e22'],
+    k: ['#24192a'],
+    x: ['#7a4a2a'],
     mno: ['#4f5874', '#393f59', '#282b40'],
     hi: ['#5fe8cf', '#27ab9f'],
   },
@@ -21,11 +22,11 @@ export const kickflip: LibraryCharacter = {
       2
       2
       32222222 21222212 32222223
-      3221222t 21s2ss12 32122123
-      3322t2ts swxssxws 32222223
-      3332utss ssssssss 33222233
-      u33uutss tsssuust 33333333
-      uuuuutts tsssssst uttttttu
+      32212222 2112t122 32122123
+      3322222t 2ts2sst2 32222223
+      3332t2ts swksskws 33222233
+      u33uutss rwxssxwr 33333333
+      uuuuutts tsssuust uttttttu
 
       22222222 uuuuuuuu
       22222222 uuuuuuuu
@@ -102,8 +103,8 @@ export const kickflip: LibraryCharacter = {
     head: `
       gffefefe feeeeeef gfeffefg
       gfgfefef efefehif gfgffgfg
-      ggfgfgff 1.21.... gfgffgfg
-      2.21.12. 2....... 2.1221.2
+      ggfgfgff 12.121.2 gfgffgfg
+      2.21.12. 2.1....2 2.1221.2
       .3..2... ........ .3.22.3.
 
       gffeeffg ........

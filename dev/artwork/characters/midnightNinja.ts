@@ -6,7 +6,7 @@ export const midnightNinja: LibraryCharacter = {
   tags: ['adventure'],
   model: 'classic',
   palette: {
-    abcd: ['#56608f', '#3d4470', '#2b2f54', '#1c1d38'],
+    abcd: ['#6872a8', '#4a5285', '#353a66', '#232546'],
     efg: ['#ff6257', '#d9333f', '#96213a'],
     stu: ['#f5cba3', '#e0ab83', '#b8805f'],
     w: ['#ffffff'],
@@ -82,8 +82,8 @@ export const midnightNinja: LibraryCharacter = {
   outer: {
     head: `
       .
-      gffffeee eihhhhie gffeeffg
-      ggggffff fjiiiijf ggfeefgg
+      gffffeee feeeeeef gffeeffg
+      ggggffff gffffffg ggfeefgg
       ........ ........ ...fe...
       ........ ........ ..f..f..
       .....cbb baaaaaab ..g..f..
@@ -91,13 +91,13 @@ export const midnightNinja: LibraryCharacter = {
       ........ ...cc... ........`,
     body: `
       feef effeeffe yfeeeeff
-      gggg .gff.fg. .kygffg.
-      .... ......d. .yyd....
-      .... .....d.. ..dcd...
-      .... ....i... ...dcd..
-      .... ...d.... ....dcd.
-      .... ..i..... .....dcd
-      .... .d...... ......yy
+      gggg .gff.fgj .kygffg.
+      .... ......j. .yyj....
+      .... .....j.. ..jij...
+      .... ....h... ...jij..
+      .... ...hyh.. ....jij.
+      .... ..j.h... .....jij
+      .... .j...... ......yy
       feef feeeefef feeeeeef
       gffg gffffefg gffffffg
       .... .....ef. ........

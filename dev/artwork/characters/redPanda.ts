@@ -8,9 +8,8 @@ export const redPanda: LibraryCharacter = {
   palette: {
     abcd: ['#f9a04b', '#e8762f', '#c4522a', '#933627'],
     efg: ['#fffaf0', '#f6e2c8', '#d9b79c'],
-    mno: ['#5c3733', '#422629', '#2c1a21'],
+    mno: ['#75463c', '#573230', '#3a2228'],
     k: ['#1a1119'],
-    w: ['#ffffff'],
     xyz: ['#7fe8d0', '#38bfae', '#238c8f'],
     p: ['#f59a9a'],
   },
@@ -18,10 +17,10 @@ export const redPanda: LibraryCharacter = {
     head: `
       ccbbbbbb bbaaaabb cbbbbbbc
       cbbbabbb baaaaaab cbabbabc
-      cbbabbbb beeaaeeb cbbaabbc
+      cbbabbbb bbeaaebb cbbaabbc
       ccbbbbbb bbbbbbbb ccbbbbcc
-      dcbbbbfe cwkbbkwc cbcbbcbc
-      dccbbfee ckkeekkc dccbbccd
+      dcbbbbfe ebkbbkbe cbcbbcbc
+      dccbbfee eckeekce dccbbccd
       ddccbcfe fcekkecf dcdccdcd
       dddccgff gcfeefcg ddcddcdd
 

@@ -8,7 +8,7 @@ export const sharkSuit: LibraryCharacter = {
   palette: {
     abcd: ['#8cc4f0', '#5c9bdb', '#4273b8', '#32508c'],
     efg: ['#ffffff', '#e3edf8', '#b4c6e0'],
-    123: ['#ffe38a', '#eebb55', '#c48a3c'],
+    123: ['#5a4660', '#3d3048', '#2a2136'],
     stur: ['#ffdcbd', '#f2bf9b', '#d6987d', '#f7a394'],
     k: ['#1a1f38'],
     w: ['#ffffff'],
@@ -21,11 +21,11 @@ export const sharkSuit: LibraryCharacter = {
       3
       3
       33333333 22222222 33333333
-      33222212 21121221 33333333
-      3332222t 2s2ss1s2 33333333
-      333222ts swxssxws 33333333
-      33322tss rssssssr 33333333
-      3333uuts tssnnsst 33333333
+      33222212 22122122 33333333
+      3332222t 2ts1tst2 33333333
+      333222ts swksskws 33333333
+      33322tss rwxssxwr 33333333
+      3333uuts tsssssst 33333333
 
       22222222 33333333
       22222222 33333333
@@ -84,13 +84,13 @@ export const sharkSuit: LibraryCharacter = {
   outer: {
     head: `
       cbbbbbab baaaaaab cbbddbbc
-      cbbbbbbk kbbbbbbk cbcddcbc
-      ccbbbbbf nmmmmmmn cbcddcbc
-      cbdbdbfn e.e..e.e ccbddbcc
-      cbdbdbfn ........ dcbbbbcd
-      dcbbbffn ........ dccbbccd
-      dccffeen e......e ddccccdd
-      ddgfffef me....em dddccddd
+      cbbbbbbb bkbaabkb cbcddcbc
+      ccbbbbbf feeeeeef cbcddcbc
+      cbdbdbfe .e.e.e.e ccbddbcc
+      cbdbdbfe ........ dcbbbbcd
+      dcbbbff. ........ dccbbccd
+      dccffeee ........ ddccccdd
+      ddgfffef e......e dddccddd
 
       ccbddbcc dddddddd
       cbcddcbc dddddddd

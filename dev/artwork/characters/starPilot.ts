@@ -8,7 +8,7 @@ export const starPilot: LibraryCharacter = {
   palette: {
     abcd: ['#ffffff', '#e2e8f4', '#b7c0da', '#8690b4'],
     efg: ['#ffad4d', '#f77f26', '#c4541f'],
-    stu: ['#a86c48', '#8f563b', '#6f3f30'],
+    stu: ['#b97a50', '#a06444', '#7d4935'],
     12: ['#33212a', '#1e151f'],
     w: ['#ffffff'],
     k: ['#1c1626'],
@@ -16,16 +16,17 @@ export const starPilot: LibraryCharacter = {
     xy: ['#a5f3ff', '#3fb8e8'],
     r: ['#ef4a55'],
     z: ['#7ded8a'],
+    j: ['#5c3422'],
   },
   base: {
     head: `
       2
       21121121 11111111 22222222
-      2121121t 1ssssss1 22222222
-      221121ts s11ss11s 22222222
+      21211211 12111121 22222222
+      2211211t 1ssssss1 22222222
       2221tuts swksskws 22222222
-      2221uuts sssttsss 22222222
-      222uttts tsuwwust 22222222
+      2221uuts swjssjws 22222222
+      222uttts tssuusst 22222222
       nnnnnnnn uttssttu nnnnnnnn
 
       11111111 nnnnnnnn`,

@@ -1,13 +1,13 @@
 import type { LibraryCharacter } from '../character';
 
-export const pumpkinJack: LibraryCharacter = {
-  id: 'pumpkin-jack',
+export const pumpkinPatch: LibraryCharacter = {
+  id: 'pumpkin-patch',
   title: 'Pumpkin Patch',
   tags: ['spooky', 'food'],
   model: 'classic',
   palette: {
     abcd: ['#ffb347', '#f78a26', '#d9611f', '#a3401f'],
-    xyz: ['#fffbc2', '#ffdf52', '#6b2418'],
+    yz: ['#ffdf52', '#4a1616'],
     efgh: ['#8560b8', '#644596', '#473274', '#2f2352'],
     mno: ['#8fc74f', '#579a3f', '#356b38'],
     ijl: ['#f7de8b', '#dab65a', '#a67f3c'],
@@ -17,14 +17,14 @@ export const pumpkinJack: LibraryCharacter = {
   },
   base: {
     head: `
-      dcbdcbcb cbaccabc dcbccbcd
-      cbacbacb babbbbab cbaccabc
+      dcbdcbcb cbabbabc dcbccbcd
+      cbacbacb bzbaabzb cbaccabc
       cbacbacb bzzbbzzb cbaccabc
-      cbacbacb bzxbbxzb cbaccabc
-      cbbcbbcb cbabbabc cbbccbbc
-      cbbcbbcb zbzbbzbz cbbccbbc
-      dcbdcbdc czyxxyzc dcbddbcd
-      ddcddcdd dczzzzcd ddcddcdd
+      cbacbacb bzybbyzb cbaccabc
+      cbbcbbcb bbabbabb cbbccbbc
+      cbbcbbcb zzbzzbzz cbbccbbc
+      dcbdcbdc czzzzzzc dcbddbcd
+      ddcddcdd dcbccbcd ddcddcdd
 
       dcbccbcd dddddddd
       ccbbbbcc dddddddd
