@@ -43,12 +43,12 @@ export const calicoCat: LibraryCharacter = {
       cbfg feeeeeef gfnm nmmeebbc
       bbag feeeeeef fmmn onfeabbc
       cbbg feeeeeef fnno gfffbbcc
-      j
-      j
-      j
-      j
-      j
-      l
+      gccg ffeeeeff gffg gffffffg
+      ljjl jjjzzjjj ljjjjjjl
+      jiij ihhiihhi jiiiiiij
+      jiij jhiiiihj jijjjjij
+      jiij ijiiiiji jiiiiiij
+      ljjl jiijjiij ljjjjjjl
 
       fffggfff llllllll`,
     rightArm: `
@@ -88,10 +88,10 @@ export const calicoCat: LibraryCharacter = {
       fef fff
       fef pfp`,
     rightLeg: `
-      j
-      j
-      j
-      j
+      jiij ihij jiij
+      jiij ihij jiij
+      ljjl jiij ljjl
+      h
       g
       nmfg feef gffg
       mmnf feef gfnn
@@ -106,10 +106,10 @@ export const calicoCat: LibraryCharacter = {
       jjjj ffff
       jjjj pfpf`,
     leftLeg: `
-      j
-      j
-      j
-      j
+      jiij jihi jiij
+      jiij jihi jiij
+      ljjl jiij ljjl
+      h
       g
       gffg fabb bbbc cbfg
       gffb baab babc cbbg

@@ -20,23 +20,23 @@ export const captainCoral: LibraryCharacter = {
   },
   base: {
     head: `
-      3
-      3
-      zyyzyyyy yyyzzyyy zyyyyyyz
+      zzyyzyyy yyyyyyyy zzyyyyzz
+      zyyvyyzy yvyyyyvy zyvyyvyz
+      zzzzzzzz zzzzzzzz zzzyyzzz
       32212213 2tssks22 21222212
       3322322t tkksskkk 32233223
       433232ts swxssmns 33233233
       43323tss rwyssnns 43233234
       44334gts tssrusst 43344334
 
-      33333333 44444444
-      33333333 44444444
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uttttttu
-      22222222 uttttttu
-      22222222 tttttttt
-      22222222 tttttttt`,
+      zzzyyzzz 44444444
+      zyyyyyyz 44444444
+      zyvyyvyz uuuuuuuu
+      yyyyyyyy uuuuuuuu
+      yyyyyyyy uttttttu
+      yvyyyyvy uttttttu
+      yyyvvyyy tttttttt
+      zyyyyyyz tttttttt`,
     body: `
       vvvv vvuttuvv vvvvvvvv
       vvvv vwwttwwv vvvvvvvv

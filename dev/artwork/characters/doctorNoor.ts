@@ -19,16 +19,23 @@ export const doctorNoor: LibraryCharacter = {
   },
   base: {
     head: `
-      c
-      c
-      c
-      cccccccc cttttttc cccccccc
-      cccccccu tkksskkt cccccccc
-      ccccccct swxssxws cccccccc
-      ccccccct rwyssywr cccccccc
-      cccccccc ctsssstc cccccccc
+      ccbbbbab bbaaaabb cbbbbbbc
+      cbbabbbb baabbaab cbabbabc
+      cbabbbbc cfeeeefc cbbaabbc
+      ccbbbbcc cttttttc ccbbbbcc
+      dcbbbbcu tkksskkt dcbbbbcd
+      dccbbcct swxssxws dccbbccd
+      ddcbccct rwyssywr ddccccdd
+      dddcccbb btsssstb dddccddd
 
-      cccccccc dddddddd`,
+      ccbbbbcc dddddddd
+      cbbbbbbc dddddddd
+      cbbaabbc dddddddd
+      bbabbabb dddddddd
+      bbaaaabb cccccccc
+      baabbaab cccccccc
+      baaaaaab cccccccc
+      bbaaaabb cccccccc`,
     body: `
       j
       jiij

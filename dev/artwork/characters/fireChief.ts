@@ -19,16 +19,19 @@ export const fireChief: LibraryCharacter = {
   },
   base: {
     head: `
-      2
-      2
-      22222222 11111111 22222222
+      22121121 11211211 22122122
+      21211211 12111121 21211212
+      22112111 11111111 22111122
       22111111 1tttttt1 21111112
       2221t1ts swksskws 22111122
       2222u1ss swxssxws 22211222
       u22uutss ssssssss 22222222
       uuuuutts tssuusst uttttttu
 
-      22222222 uuuuuuuu`,
+      22122122 uuuuuuuu
+      21211212 uuuuuuuu
+      21111112 uttttttu
+      12111121 uttttttu`,
     body: `
       gggg gfhhhhfg gggggggg
       gffg feeggeef gffffffg

@@ -19,23 +19,23 @@ export const forestRanger: LibraryCharacter = {
   },
   base: {
     head: `
-      3
-      3
-      32122122 21221212 33333333
-      32212213 2123ss12 33333333
-      3322s22t 2kksskk2 33333333
-      4332tsts twxssxwt 33333333
-      43323tss rwyssywr 33333333
-      44334uts tsssssst 44444444
+      33222212 22133122 33222233
+      32211222 11222211 32211223
+      32122122 21221212 22122122
+      32212213 2123ss12 21222212
+      3322s22t 2kksskk2 32233223
+      4332tsts twxssxwt 33222233
+      43323tss rwyssywr 43322334
+      44334uts tsssssst 44333344
 
-      33333333 44444444
-      33333333 44444444
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uttttttu
-      22222222 uttttttu
-      22222222 tttttttt
-      22222222 tttttttt`,
+      33322333 44444444
+      32222223 44444444
+      22133122 uuuuuuuu
+      21233212 uuuuuuuu
+      12133121 uttttttu
+      21133112 uttttttu
+      21233212 tttttttt
+      22133122 tttttttt`,
     body: `
       jjjj jjuttujj jjjjjjjj
       gffg fiittiif gffffffg

@@ -19,23 +19,23 @@ export const frogHoodie: LibraryCharacter = {
   },
   base: {
     head: `
-      3
-      3
-      32222222 21122112 33333333
-      33222212 212s1122 33333333
-      3332222t 2kksskk2 33333333
-      333222ts swksskws 33333333
-      33322tss rwxssxwr 33333333
-      3333uuts tssuusst 33333333
+      33222222 22122122 32222223
+      32212112 11211211 22122122
+      32122222 21122112 21222212
+      33222212 212s1122 32211223
+      3323222t 2kksskk2 32222223
+      333232ts swksskws 33233233
+      33322tss rwxssxwr 32333323
+      3333uuts tssuusst 33322333
 
-      22222222 33333333
-      22222222 33333333
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 tttttttt
-      22222222 tttttttt`,
+      33233233 33333333
+      32222223 33333333
+      22122122 uuuuuuuu
+      21211212 uuuuuuuu
+      21122112 uttttttu
+      21211212 uttttttu
+      22122122 tttttttt
+      21222212 tttttttt`,
     body: `
       cccc cbduudbc cccccccc
       cbbc bbcddcbb cbbccbbc

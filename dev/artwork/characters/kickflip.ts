@@ -19,23 +19,23 @@ export const kickflip: LibraryCharacter = {
   },
   base: {
     head: `
-      2
-      2
-      32222222 21222212 32222223
+      33222122 22122122 33222233
+      32211222 12211221 32211223
+      32222212 21222212 32222223
       32212222 2112t122 32122123
       3322222t 2ts2sst2 32222223
       3332t2ts swksskws 33222233
       u33uutss rwxssxwr 33333333
       uuuuutts tsssuust uttttttu
 
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 tttttttt
-      22222222 tttttttt`,
+      33222233 uuuuuuuu
+      32122123 uuuuuuuu
+      22211222 uuuuuuuu
+      21122112 uuuuuuuu
+      22111122 uuuuuuuu
+      21222212 uuuuuuuu
+      12122121 tttttttt
+      21211212 tttttttt`,
     body: `
       cccc cbduudbc cccccccc
       cbbc bbcddcbb cbbccbbc

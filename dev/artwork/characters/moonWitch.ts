@@ -17,23 +17,23 @@ export const moonWitch: LibraryCharacter = {
   },
   base: {
     head: `
-      3
-      32232232 23222232 32322323
+      33223222 22133122 33222233
+      32232232 21222212 32322323
       32122122 21221212 22122122
-      32212213 212s2s12 21221212
-      3322322t 2kksskk2 32232223
-      433232ts twxssxwt 33232323
-      43323tss rwyssywr 43233233
-      44334uts tsssssst 43343343
+      32212213 212s2s12 21222212
+      3322322t 2kksskk2 32233223
+      433232ts twxssxwt 33233233
+      43323tss rwyssywr 43233234
+      44334uts tsssssst 43344334
 
-      33333333 44444444
-      33333333 44444444
-      22222222 4uuuuuu4
-      22222222 uttttttu
-      22222222 uttttttu
-      22222222 uttttttu
-      22222222 uttttttu
-      22222222 tttttttt`,
+      33233233 44444444
+      32222223 44444444
+      22133122 4uuuuuu4
+      21233212 uttttttu
+      21133112 uttttttu
+      12133121 uttttttu
+      21233212 uttttttu
+      22133122 tttttttt`,
     body: `
       cccc bbuttubb cccccccc
       cbbc bagttgab cbbbbbbc

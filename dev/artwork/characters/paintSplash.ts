@@ -21,23 +21,23 @@ export const paintSplash: LibraryCharacter = {
   },
   base: {
     head: `
-      3
-      32232232 23222232 32322323
+      33223222 22122122 33222233
+      32232232 21222212 32322323
       32122122 21122112 22122122
       32212213 2212s322 21222212
       3322322t 3kksskk3 32233223
       433232ts twxssxwt 33233233
-      43333tss rwysswyh 43333334
+      4p3pptss rwysswyh p3pppp3p
       uuuuuuts tsssssst uttttttu
 
-      33333333 uuuuuuuu
-      33333333 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uttttttu
-      22222222 uttttttu
-      22222222 tttttttt
-      22222222 tttttttt`,
+      33233233 uuuuuuuu
+      32222223 uuuuuuuu
+      22122122 uuuuuuuu
+      21211212 uuuuuuuu
+      21122112 uttttttu
+      22111122 uttttttu
+      21211212 tttttttt
+      22122122 tttttttt`,
     body: `
       ffff ffuttuff ffffffff
       gffg feeeeeef gffffffg

@@ -18,23 +18,23 @@ export const sharkSuit: LibraryCharacter = {
   },
   base: {
     head: `
-      3
-      3
-      33333333 22222222 33333333
-      33222212 22122122 33333333
-      3332222t 2ts1tst2 33333333
-      333222ts swksskws 33333333
-      33322tss rwxssxwr 33333333
-      3333uuts tsssssst 33333333
+      33222222 22122122 32222223
+      32211212 21211212 22111122
+      32122122 12222221 21222212
+      33222212 22122122 32211223
+      3323222t 2ts1tst2 32222223
+      333232ts swksskws 33233233
+      33322tss rwxssxwr 32333323
+      3333uuts tsssssst u333333u
 
-      22222222 33333333
-      22222222 33333333
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 tttttttt
-      22222222 tttttttt`,
+      33322333 uuuuuuuu
+      32211223 uuuuuuuu
+      21222212 uuuuuuuu
+      22111122 uuuuuuuu
+      21211212 uttttttu
+      22122122 uttttttu
+      21211212 tttttttt
+      22211222 tttttttt`,
     body: `
       cccc cgffffgc cccccccc
       cbbc bfeeeefb cbbbbbbc

@@ -20,19 +20,23 @@ export const sprinkleCone: LibraryCharacter = {
   },
   base: {
     head: `
-      j
-      c
+      cbbbabba aawaawaa cbbaabbc
+      cbrbbbab baaaaaab cbbrrbbc
       cbbabbbb baabbaab cbbaabbc
       cbbbbabb aakaakaa cbbaabbc
-      ccbabbbb aakaakaa cbbbbbbc
+      ccbarbbb aakaakaa crbbbbrc
       dcbbbbba rraaaarr ccbbbbcc
       dccbabbb baannaab dccbbccd
       ddcccccb cbbaabbc ddccccdd
 
-      jjjjjjjj dddddddd
-      jjjjjjjj dddddddd
-      jjjjjjjj dddddddd
-      jjjjjjjj cccccccc`,
+      ccbbbbcc dddddddd
+      cbbaabbc dddddddd
+      brabbarb dddddddd
+      bbaaaabb dddddddd
+      baawwaab cccccccc
+      baaaaaab cccccccc
+      bbarrabb cccccccc
+      baaaaaab cccccccc`,
     body: `
       g
       feeg

@@ -20,16 +20,19 @@ export const starPilot: LibraryCharacter = {
   },
   base: {
     head: `
-      2
-      21121121 11111111 22222222
-      21211211 12111121 22222222
-      2211211t 1ssssss1 22222222
-      2221tuts swksskws 22222222
+      22121212 12122121 22122122
+      21121121 21111112 21211212
+      21211211 12111121 22111122
+      2211211t 1ssssss1 21211212
+      2221tuts swksskws 22122122
       2221uuts swjssjws 22222222
-      222uttts tssuusst 22222222
+      222uttts tssuusst uuuuuuuu
       nnnnnnnn uttssttu nnnnnnnn
 
-      11111111 nnnnnnnn`,
+      22122122 nnnnnnnn
+      21211212 nnnnnnnn
+      12111121 nnnnnnnn
+      21122112 nnnnnnnn`,
     body: `
       cccc cmmnnmmc cccccccc
       cbbc baabbaab cbbbbbbc

@@ -18,8 +18,8 @@ export const strawberryMilk: LibraryCharacter = {
   },
   base: {
     head: `
-      3
-      32232232 23222232 32322323
+      33222322 22122122 33222233
+      32232232 21211212 32322323
       32122122 21122112 22122122
       32212213 1221s212 21222212
       3322322t 2kksskk2 32233223
@@ -27,14 +27,14 @@ export const strawberryMilk: LibraryCharacter = {
       43323tss rwyssywr 43233234
       44334uts tsssssst 43344334
 
-      33333333 44444444
-      33333333 44444444
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uttttttu
-      22222222 uttttttu
-      22222222 tttttttt
-      22222222 tttttttt`,
+      33233233 44444444
+      32133123 44444444
+      21233212 uuuuuuuu
+      21122112 uuuuuuuu
+      21211212 uttttttu
+      22111122 uttttttu
+      21211212 tttttttt
+      22122122 tttttttt`,
     body: `
       ffff ffuttuff ffffffff
       gffg fbeeeebf fbeeeebf

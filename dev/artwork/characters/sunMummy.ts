@@ -15,8 +15,8 @@ export const sunMummy: LibraryCharacter = {
   },
   base: {
     head: `
-      c
-      c
+      cbbaabbb bbaaabcc cbbaabbc
+      ddccbbcd ccdcbbaa dccbbccd
       cbbaabbc baabbaab cbbaabbc
       dccbbccd aabbaabc dccbbccd
       cbaabbcd kkxkkxkk cbabbabc
@@ -24,7 +24,10 @@ export const sunMummy: LibraryCharacter = {
       dbaabbba aaabbccb dbbaabbd
       ddccbbcc ccbbaaab ddccccdd
 
-      cccccccc dddddddd`,
+      cbbaabbc dddddddd
+      bbccbaab dccccccd
+      aabbccbb dccccccd
+      baaabbcc dddddddd`,
     body: `
       c
       cbbc

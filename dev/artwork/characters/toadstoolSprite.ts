@@ -18,23 +18,23 @@ export const toadstoolSprite: LibraryCharacter = {
   },
   base: {
     head: `
-      3
-      3
-      33333333 33233233 33333333
+      33223222 22133122 33222233
+      32212122 11222211 22122122
+      32122122 21211212 21211212
       32212213 212s2212 21222212
       3322322t 2kksskk2 32233223
       433232ts twxssxwt 33233233
       43323tss rwyssywr 43233234
       44334uts tsssssst 43344334
 
-      33333333 44444444
-      33333333 44444444
-      22222222 uuuuuuuu
-      22222222 uuuuuuuu
-      22222222 uttttttu
-      22222222 uttttttu
-      22222222 tttttttt
-      22222222 tttttttt`,
+      33322333 44444444
+      32222223 44444444
+      21233212 uuuuuuuu
+      22133122 uuuuuuuu
+      21133112 uttttttu
+      21233212 uttttttu
+      12133121 tttttttt
+      21233212 tttttttt`,
     body: `
       ffff ffuttuff ffffffff
       gffg feetteef feeeeeef

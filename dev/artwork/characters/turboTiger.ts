@@ -68,18 +68,18 @@ export const turboTiger: LibraryCharacter = {
       baab fppf
       bbab gffg`,
     rightLeg: `
-      j
-      j
-      j
-      j
+      jyyj ihij jiij
+      jyyj ihij jiij
+      jyyj ihij jiij
+      ljjl jiij ljjl
       dccd
       mmbb bamm cbbc
       cbbb baab cbmm
       cbmm mmbb cbbc
       w
+      jiij iwwi jiij
+      jiyy hwwh jiij
       f
-      f
-      l
 
       jjjj llll
       jjjj yyyy`,

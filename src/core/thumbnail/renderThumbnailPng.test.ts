@@ -38,7 +38,7 @@ test('a blank skin is a checkered figure on a transparent background', () => {
   expect(image.width / image.height).toBe(THUMBNAIL_ASPECT_RATIO);
   expect(getPixelColor(image.pixels, 0)).toBe(0);
   expect(measureRegion(image, (color) => color === 0xf2f2f2ff).area).toBeGreaterThan(20_000);
-  expect(measureRegion(image, (color) => color === 0xb9bec4ff).area).toBeGreaterThan(20_000);
+  expect(measureRegion(image, (color) => color === 0xa4abb4ff).area).toBeGreaterThan(20_000);
 });
 
 test.each(SKIN_MODELS)('a %s figure with a full Outer layer is not clipped', (model) => {

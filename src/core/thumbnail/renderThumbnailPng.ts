@@ -8,7 +8,7 @@ import type { Color, FaceSide, SkinModel, SkinTexture } from '../skin/types';
 /** Width divided by height. */
 export const THUMBNAIL_ASPECT_RATIO = THUMBNAIL_SIZE.width / THUMBNAIL_SIZE.height;
 
-const CHECKER_COLORS: Color[] = [0xf2f2f2ff, 0xb9bec4ff];
+const CHECKER_COLORS: Color[] = [0xf2f2f2ff, 0xa4abb4ff];
 const CHECKER_CELL_SIZE = 2;
 
 type ChannelFactors = readonly [red: number, green: number, blue: number];
