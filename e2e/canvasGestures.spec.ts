@@ -110,7 +110,7 @@ test('the gizmo orbits and turns to a side, and one tap zooms the 2D view to a p
   await gizmo.tap();
   await getButton(page, 'Back view').tap();
   await tapPixel(page, { mode: '3d', x: 25, y: 9, side: 'back' });
-  await page.getByRole('radio', { name: '2D' }).tap();
+  await page.getByRole('radio', { name: '2D', exact: true }).tap();
   await page.getByRole('radio', { name: 'Zoom to left leg' }).tap();
   await tapPixel(page, { mode: '2d', x: 21, y: 60, isolatedPart: 'leftLeg' });
 
@@ -121,7 +121,7 @@ test('the gizmo orbits and turns to a side, and one tap zooms the 2D view to a p
 });
 
 test.describe('with a mouse', () => {
-  test.use({ hasTouch: true, isMobile: false });
+  test.use({ isMobile: false });
 
   test('hovering outlines the footprint and its mirror, and only the left button paints', async ({
     page,

@@ -39,7 +39,7 @@ test('the editor renders on demand, without React or a blocking call in a stroke
     ['3d', 10],
     ['2d', 12],
   ] as const) {
-    await page.getByRole('radio', { name: mode }).tap();
+    await page.getByRole('radio', { name: mode.toUpperCase(), exact: true }).tap();
     const [start, ...points] = await Promise.all(
       [40, 42, 44, 46].map((x) => getPixelPoint(page, { mode, x, y })),
     );

@@ -1,10 +1,17 @@
 import { clamp } from '../clamp';
-import { type CameraView, getViewAxes, type Orientation } from './cameraView';
+import {
+  type CameraView,
+  getScaleAtPosition,
+  getViewAxes,
+  type Orientation,
+  projectPosition,
+} from './cameraView';
 import type { CameraSubject } from './framing';
 import {
   addScaledVector,
   createVector,
   getDotProduct,
+  getRectCenter,
   type Point,
   type Rect,
   type Vector,
@@ -15,29 +22,36 @@ const ORBIT_RADIANS_PER_DP = 0.011;
 const MIN_SCALE_DP = 4;
 const MAX_SCALE_DP = 80;
 
-/** The camera of one view. Zoom is relative to the fit, so a changed `fitRect` reframes. */
+/**
+ * The camera of one view. Pan and zoom shift and scale the image without moving the eye, so the
+ * pixel between two fingers stays there at any depth. Zoom is relative to the fit, so a changed
+ * `fitRect` reframes.
+ */
 export class OrbitCamera {
   private fitRect: Rect = { x: 0, y: 0, width: 0, height: 0 };
   private subject: CameraSubject;
   private orientation: Orientation;
-  private target: Vector;
+  /** The position that appears at the center of `fitRect`. */
+  private pivot: Vector;
   private zoom = 1;
 
   constructor(subject: CameraSubject) {
     this.subject = subject;
     this.orientation = subject.orientation;
-    this.target = subject.center;
+    this.pivot = subject.center;
   }
 
   getView(): CameraView {
-    const { x, y, width, height } = this.fitRect;
-    return {
+    const center = getRectCenter(this.fitRect);
+    const view = {
       ...this.orientation,
-      target: this.target,
+      target: this.subject.center,
       distance: this.subject.distance,
-      center: { x: x + width / 2, y: y + height / 2 },
+      center: { x: 0, y: 0 },
       scale: this.getFitScale() * this.zoom,
     };
+    const shift = projectPosition(view, this.pivot);
+    return { ...view, center: { x: center.x - shift.x, y: center.y - shift.y } };
   }
 
   setFitRect(fitRect: Rect): void {
@@ -47,7 +61,7 @@ export class OrbitCamera {
   /** Discards zoom and pan, and keeps the orientation. */
   frameSubject(subject: CameraSubject): void {
     this.subject = subject;
-    this.target = subject.center;
+    this.pivot = subject.center;
     this.zoom = 1;
   }
 
@@ -58,7 +72,7 @@ export class OrbitCamera {
 
   setOrientation(orientation: Orientation): void {
     this.orientation = orientation;
-    this.moveTarget(0, 0);
+    this.movePivot(0, 0);
   }
 
   /** The surface that faces the camera follows a drag by `offset`. */
@@ -72,7 +86,9 @@ export class OrbitCamera {
 
   /** Scales by `zoomFactor`, and moves the content at `from` to `to`. */
   panAndZoom(from: Point, to: Point, zoomFactor: number): void {
-    const { center, scale } = this.getView();
+    const view = this.getView();
+    const { scale } = view;
+    const center = getRectCenter(this.fitRect);
     const fitScale = this.getFitScale();
     const nextScale = clamp(
       scale * zoomFactor,
@@ -80,25 +96,27 @@ export class OrbitCamera {
       Math.max(MAX_SCALE_DP, fitScale, scale),
     );
     this.zoom = nextScale / fitScale;
-    this.moveTarget(
-      (from.x - center.x) / scale - (to.x - center.x) / nextScale,
-      (to.y - center.y) / nextScale - (from.y - center.y) / scale,
+    const fromScale = getScaleAtPosition(view, this.pivot);
+    const toScale = (fromScale * nextScale) / scale;
+    this.movePivot(
+      (from.x - center.x) / fromScale - (to.x - center.x) / toScale,
+      (to.y - center.y) / toScale - (from.y - center.y) / fromScale,
     );
   }
 
-  private moveTarget(rightDistance: number, upDistance: number): void {
+  private movePivot(rightDistance: number, upDistance: number): void {
     const { right, up } = getViewAxes(this.orientation);
-    this.moveTargetAlong(right, rightDistance);
-    this.moveTargetAlong(up, upDistance);
+    this.movePivotAlong(right, rightDistance);
+    this.movePivotAlong(up, upDistance);
   }
 
-  private moveTargetAlong(direction: Vector, distance: number): void {
+  private movePivotAlong(direction: Vector, distance: number): void {
     const { center, size } = this.subject.panBounds;
     const magnitudes = createVector((axis) => Math.abs(direction[axis]));
     const limit = getDotProduct(size, magnitudes) / 2;
-    const offset = getDotProduct(addScaledVector(this.target, center, -1), direction);
+    const offset = getDotProduct(addScaledVector(this.pivot, center, -1), direction);
     const nextOffset = clamp(offset + distance, -limit, limit);
-    this.target = addScaledVector(this.target, direction, nextOffset - offset);
+    this.pivot = addScaledVector(this.pivot, direction, nextOffset - offset);
   }
 
   private getFitScale(): number {

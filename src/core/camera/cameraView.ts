@@ -49,10 +49,16 @@ export function getViewAxes({ yaw, pitch }: Orientation): ViewAxes {
   };
 }
 
-export function projectPosition(view: CameraView, position: Vector): Point {
-  const { right, up, backward } = getViewAxes(view);
+/** Returns the dp per model unit at the depth of `position`. */
+export function getScaleAtPosition(view: CameraView, position: Vector): number {
   const offset = addScaledVector(position, view.target, -1);
-  const scale = view.scale / (1 - getDotProduct(offset, backward) / view.distance);
+  return view.scale / (1 - getDotProduct(offset, getViewAxes(view).backward) / view.distance);
+}
+
+export function projectPosition(view: CameraView, position: Vector): Point {
+  const { right, up } = getViewAxes(view);
+  const offset = addScaledVector(position, view.target, -1);
+  const scale = getScaleAtPosition(view, position);
   return {
     x: view.center.x + getDotProduct(offset, right) * scale,
     y: view.center.y - getDotProduct(offset, up) * scale,
@@ -63,13 +69,16 @@ export function projectPosition(view: CameraView, position: Vector): Point {
 export function interpolateViews(from: CameraView, to: CameraView, fraction: number): CameraView {
   const mixValues = (start: number, end: number): number => start + (end - start) * fraction;
   const yawChange = Math.atan2(Math.sin(to.yaw - from.yaw), Math.cos(to.yaw - from.yaw));
+  // Mixing in model units keeps the destination from leaving the screen on the way.
+  const scale = 1 / mixValues(1 / from.scale, 1 / to.scale);
+  const mixCenters = (axis: keyof Point): number =>
+    scale * mixValues(from.center[axis] / from.scale, to.center[axis] / to.scale);
   return {
     yaw: from.yaw + yawChange * fraction,
     pitch: mixValues(from.pitch, to.pitch),
     target: createVector((axis) => mixValues(from.target[axis], to.target[axis])),
     distance: to.distance,
-    center: { x: mixValues(from.center.x, to.center.x), y: mixValues(from.center.y, to.center.y) },
-    // A linear visible extent keeps the destination from leaving the screen on the way.
-    scale: 1 / mixValues(1 / from.scale, 1 / to.scale),
+    center: { x: mixCenters('x'), y: mixCenters('y') },
+    scale,
   };
 }

@@ -7,7 +7,13 @@ import {
   getPartUvRect,
   getTexturePlanePosition,
 } from '../geometry/modelGeometry';
-import { createVector, type Rect, type Size, type Vector } from '../geometry/vectors';
+import {
+  createVector,
+  getRectCenter,
+  type Rect,
+  type Size,
+  type Vector,
+} from '../geometry/vectors';
 import { TEXTURE_SIZE } from '../skin/pixels';
 import { BODY_PARTS, type BodyPart, type Layer, type SkinModel } from '../skin/types';
 
@@ -63,8 +69,9 @@ function getFigureSubject(model: SkinModel, bodyPart: BodyPart | null): CameraSu
   };
 }
 
-function getRectCenter({ x, y, width, height }: Rect): Vector {
-  return getTexturePlanePosition(x + width / 2, y + height / 2);
+function getUvRectCenter(uvRect: Rect): Vector {
+  const { x, y } = getRectCenter(uvRect);
+  return getTexturePlanePosition(x, y);
 }
 
 /** A null `bodyPart` selects the whole figure or texture. */
@@ -77,9 +84,9 @@ export function getEditorSubject(
   if (mode === '3d') return getFigureSubject(model, bodyPart);
   const uvRect = bodyPart ? getPartUvRect(model, layer, bodyPart) : TEXTURE_RECT;
   return {
-    center: getRectCenter(uvRect),
+    center: getUvRectCenter(uvRect),
     size: uvRect,
-    panBounds: { center: getRectCenter(TEXTURE_RECT), size: [TEXTURE_SIZE, TEXTURE_SIZE, 0] },
+    panBounds: { center: getUvRectCenter(TEXTURE_RECT), size: [TEXTURE_SIZE, TEXTURE_SIZE, 0] },
     orientation: { yaw: 0, pitch: 0 },
     distance: Infinity,
   };

@@ -22,6 +22,10 @@ export function getMidpoint(from: Point, to: Point): Point {
   return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
 }
 
+export function getRectCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 export function createVector(getComponent: (axis: number) => number): Vector {
   return [getComponent(0), getComponent(1), getComponent(2)];
 }
