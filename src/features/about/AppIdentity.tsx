@@ -14,7 +14,7 @@ export function AppIdentity(): ReactElement {
     <View style={styles.card}>
       <GridLines color="matLine" />
       <RulerTicks />
-      <Image aria-hidden source={require('../../../assets/favicon.png')} style={styles.logo} />
+      <Image aria-hidden source={require('../../../assets/splash-icon.png')} style={styles.logo} />
       <View style={styles.texts}>
         <Text variant="title" color="onMat">
           {Constants.expoConfig?.name}
