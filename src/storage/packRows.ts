@@ -10,10 +10,14 @@ import {
 } from './rowFields';
 import { StorageError } from './StorageError';
 import { compareVersions, formatVersion, parseVersion } from '../core/pack/packVersion';
-import type { PackOutline, PackSummary, PackVersion, SkinPack } from '../core/pack/types';
+import {
+  COVER_ENTRY_COUNT,
+  type PackOutline,
+  type PackSummary,
+  type PackVersion,
+  type SkinPack,
+} from '../core/pack/types';
 import type { ProgressListener } from '../core/progress';
-
-const COVER_ENTRY_COUNT = 4;
 
 export type PackHeader = Omit<SkinPack, 'entries'>;
 

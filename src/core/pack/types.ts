@@ -65,6 +65,8 @@ export interface PackOutline extends Omit<SkinPack, 'entries'> {
   damagedEntryCount: number;
 }
 
+export const COVER_ENTRY_COUNT = 4;
+
 /** A stored pack, as lists need it. */
 export interface PackSummary extends Pick<SkinPack, 'id' | 'name' | 'updatedAt'> {
   entryCount: number;

@@ -1,2 +1,4 @@
-export { PacksScreen } from './PacksScreen';
 export { AddToPackSheet } from './AddToPackSheet';
+export { EntryThumbnail } from './EntryThumbnail';
+export { getPackTitle } from './getPackTitle';
+export { PacksScreen } from './PacksScreen';

@@ -1,0 +1,50 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useState } from 'react';
+
+import type { SaveState } from './SaveStatus';
+import { Banner } from '../../ui/Banner';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { describeError } from '../../ui/describeError';
+
+interface SaveFailureNoticeProps {
+  saveState: SaveState;
+  /** Says what leaving does to the unsaved changes. */
+  leaveMessage: string;
+  onRetry: () => void;
+}
+
+/** While saving fails, shows the cause and asks before the screen is removed. */
+export function SaveFailureNotice({
+  saveState,
+  leaveMessage,
+  onRetry,
+}: SaveFailureNoticeProps): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(saveState.status === 'failed', ({ data }) => setBlockedAction(data.action));
+
+  if (saveState.status !== 'failed') {
+    if (blockedAction) setBlockedAction(null);
+    return null;
+  }
+  return (
+    <>
+      <Banner
+        title={describeError(saveState.error).title}
+        detail="Your changes are still here."
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+      {blockedAction && (
+        <ConfirmSheet
+          title="Leave without saving?"
+          message={leaveMessage}
+          confirmLabel="Leave"
+          cancelLabel="Keep editing"
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onDismiss={() => setBlockedAction(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { SaveFailureNotice } from './SaveFailureNotice';
+export { type SaveState, SaveStatus } from './SaveStatus';
