@@ -52,8 +52,9 @@ function parseEntryOutline(row: SqlRow): EntryOutline {
     id,
     localName,
     model,
-    checksum: readNumber(row, 'checksum'),
-    unpaintedCount: readNumber(row, 'unpainted_count'),
+    // These two derive from the pixels, so an invalid value does not make the entry unusable.
+    checksum: Number(row.checksum) || 0,
+    unpaintedCount: Number(row.unpainted_count) || 0,
     hasSourceChanged: Boolean(row.has_source_changed),
   };
 }

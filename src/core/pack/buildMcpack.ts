@@ -15,23 +15,22 @@ import { assertWithinLimit } from '../limits';
 import type { ProgressListener } from '../progress';
 import { encodeSkinPng } from '../skin/skinPng';
 import type { SkinModel } from '../skin/types';
-import { normalizeSearchText } from '../text/normalization';
+import { createAsciiSlug } from '../text/createAsciiSlug';
 import { buildZip, type ZipFile } from '../zip/buildZip';
 
 const ID_PREFIX_LENGTH = 8;
 const TEXTURE_SUFFIXES: Record<SkinModel, string> = { classic: 'custom', slim: 'customSlim' };
 
-function listAsciiWords(text: string): string[] {
-  return normalizeSearchText(text).match(/[a-z0-9]+/g) ?? [];
-}
-
 function getIdPrefix(id: string): string {
-  return listAsciiWords(id).join('').slice(0, ID_PREFIX_LENGTH);
+  return id
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '')
+    .slice(0, ID_PREFIX_LENGTH);
 }
 
 /** The UUID keeps packs with the same name from sharing translation keys in the game. */
 function createPackKey({ name, packUuid }: Mcpack): string {
-  return `${listAsciiWords(normalizeName(name)).join('_') || 'pack'}_${getIdPrefix(packUuid)}`;
+  return `${createAsciiSlug(normalizeName(name)) || 'pack'}_${getIdPrefix(packUuid)}`;
 }
 
 /** Keys derive from ids, so a renamed or reordered skin keeps its key in the next export. */

@@ -1,4 +1,5 @@
 import type { PackEntry } from './types';
+import { areTexturesEqual } from '../skin/areTexturesEqual';
 import type { LocalSkin } from '../skin/localSkin';
 import type { SkinModel, SkinTexture } from '../skin/types';
 import { convertArms, doesArtFitModel } from '../skinEdits/convertArms';
@@ -26,8 +27,8 @@ export function changeEntryModel(entry: PackEntry, model: SkinModel): PackEntry 
   return { ...entry, model, pixels, originalPixels: entry.pixels };
 }
 
-export function hasConvertedArms({ pixels, originalPixels }: PackEntry): boolean {
-  return originalPixels?.some((value, index) => value !== pixels[index]) ?? false;
+export function hasConvertedArms(entry: PackEntry): boolean {
+  return !areTexturesEqual(entry, keepOriginalPixels(entry));
 }
 
 /** Undoes the arm conversion of `changeEntryModel` and keeps the new model. */
