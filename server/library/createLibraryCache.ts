@@ -55,11 +55,7 @@ async function buildIndex(repository: LibraryRepository): Promise<CachedIndex> {
     promisify(brotliCompress)(body, BROTLI_OPTIONS),
     promisify(gzip)(body),
   ]);
-  // The tag is weak because the encodings share it.
-  return {
-    bodies: { br: brotliBody, gzip: gzipBody, identity: body },
-    etag: `W/${computeEtag(body)}`,
-  };
+  return { bodies: { br: brotliBody, gzip: gzipBody, identity: body }, etag: computeEtag(body) };
 }
 
 function createSnapshot(repository: LibraryRepository, revision: string): LibrarySnapshot {

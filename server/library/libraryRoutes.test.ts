@@ -65,8 +65,11 @@ test.each([
   const { headers } = await servers[0].fetchPath(urlPath);
   expect(headers.get('content-type')).toBe(contentType);
   const etag = headers.get('etag');
-  const response = await servers[1].fetchPath(urlPath, { headers: { 'if-none-match': etag } });
+  const response = await servers[1].fetchPath(urlPath, {
+    headers: { 'if-none-match': `"older", ${etag}` },
+  });
   expect(response.status).toBe(304);
+  expect(response.headers.has('content-length')).toBe(false);
   expect(Object.fromEntries(response.headers)).toMatchObject({
     etag,
     'cache-control': cacheControl,
