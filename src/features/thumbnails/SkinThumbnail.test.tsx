@@ -1,5 +1,5 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { router, useLocalSearchParams } from 'expo-router';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 
 import { SkinThumbnail } from './SkinThumbnail';
 import { ThumbnailProvider } from './ThumbnailProvider';

@@ -1,8 +1,9 @@
+import { LRUCache } from 'lru-cache';
+
 import { createPngDataUri } from '../../core/png/createPngDataUri';
 import type { SkinTexture } from '../../core/skin/types';
 import { renderThumbnailPng } from '../../core/thumbnail/renderThumbnailPng';
 import type { StoredThumbnail, ThumbnailRepository } from '../../storage/thumbnailRepository';
-import { LRUCache } from 'lru-cache';
 
 const MAX_CACHED_URI_CHARACTERS = 4_000_000;
 
