@@ -4,6 +4,8 @@ import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Autosaver } from './session/createAutosaver';
+import { useSaveState } from './session/sessionHooks';
 import type { SkinModel } from '../../core/skin/types';
 import { Icon } from '../../ui/Icon';
 import { type MenuItem, MenuRow } from '../../ui/MenuSheet';
@@ -18,6 +20,7 @@ import { SKIN_EDIT_MENU_ITEMS, type SkinEditId } from '../editor-panels';
 interface EditorMenuSheetProps {
   name: string;
   model: SkinModel;
+  autosaver: Autosaver;
   onChangeModel: (model: SkinModel) => void;
   onOpenSheet: (sheetId: SkinEditId | 'rename') => void;
   onOpenPreview: () => void;
@@ -28,18 +31,21 @@ interface EditorMenuSheetProps {
 export function EditorMenuSheet({
   name,
   model,
+  autosaver,
   onChangeModel,
   onOpenSheet,
   onOpenPreview,
   onDismiss,
 }: EditorMenuSheetProps): ReactElement {
   const commitChoice = useSheetChoice(onDismiss);
+  // Skin Preview reads the stored skin, which lacks the edits of a failed save.
+  const hasSaveFailed = useSaveState(autosaver).status === 'failed';
   const items: MenuItem[] = [
     ...SKIN_EDIT_MENU_ITEMS.map(({ editId, ...item }) => ({
       ...item,
       onPress: () => onOpenSheet(editId),
     })),
-    { label: 'Preview', icon: Rotate3d, onPress: onOpenPreview },
+    { label: 'Preview', icon: Rotate3d, isDisabled: hasSaveFailed, onPress: onOpenPreview },
     { label: 'Rename', icon: Pencil, onPress: () => onOpenSheet('rename') },
   ];
   return (

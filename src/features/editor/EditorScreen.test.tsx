@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { createHit } from '../../../test/EditorDriver';
@@ -105,6 +106,7 @@ describe('with a full database', () => {
 
     EditorCanvas.mockClear().mockImplementation(() => null);
     await pressControl('button', 'Try again');
+    act(() => router.navigate(`/skins/${skinId}`));
     await screen.findByText('Not saved');
     expect(countChanges(getCanvasProps().paintTarget.getTexture())).toBe(HEAD_PIXEL_COUNT);
   });

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EditorMenuSheet } from './EditorMenuSheet';
+import type { OpenSession } from './session/createSessionManager';
 import { useEditorActions, useSessionValue, useSetting } from './session/sessionHooks';
 import { useModelSwitch } from './useModelSwitch';
-import type { SkinEditor } from '../../core/editor/SkinEditor';
 import type { SkinTexture } from '../../core/skin/types';
 import type { ImageOrigin } from '../../platform/types';
 import { ColorSheet, type SkinEditId, SkinEditSheet } from '../editor-panels';
@@ -20,7 +20,7 @@ export interface OpenSheet {
 }
 
 interface EditorSheetsProps {
-  editor: SkinEditor;
+  session: OpenSession;
   name: string;
   sheet: OpenSheet | null;
   onOpenSheet: (sheetId: SheetId) => void;
@@ -31,7 +31,7 @@ interface EditorSheetsProps {
 }
 
 export function EditorSheets({
-  editor,
+  session: { editor, autosaver },
   name,
   sheet,
   onOpenSheet,
@@ -54,6 +54,7 @@ export function EditorSheets({
         <EditorMenuSheet
           name={name}
           model={sheet.texture.model}
+          autosaver={autosaver}
           onChangeModel={switchModel}
           onOpenSheet={onOpenSheet}
           onOpenPreview={() =>

@@ -85,7 +85,7 @@ export function EditorWorkspace({ session }: { session: OpenSession }): ReactEle
         {isWide && toolbar}
       </View>
       <EditorSheets
-        editor={editor}
+        session={session}
         name={name}
         sheet={sheet}
         onOpenSheet={openSheet}

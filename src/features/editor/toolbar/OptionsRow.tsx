@@ -2,7 +2,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import SymmetryIcon from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TOOL_CONTROLS } from './toolControls';
 import { ToolOption } from './ToolOption';
@@ -10,10 +10,12 @@ import { TOOLBAR_FONT_SCALE } from './ToolRow';
 import type { SkinEditor } from '../../../core/editor/SkinEditor';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
+import { createThemedStyles } from '../../../ui/theme';
 import { useEditorActions, useSessionValue, useSetting } from '../session/sessionHooks';
 import { useHistoryActions } from '../useHistoryActions';
 
 export function OptionsRow({ editor }: { editor: SkinEditor }): ReactElement {
+  const styles = useStyles();
   const { undoEdit, redoEdit } = useHistoryActions(editor);
   const { updateSettings } = useEditorActions();
   const canUndo = useSessionValue(editor, ({ undoStack }) => undoStack.length > 0);
@@ -43,13 +45,15 @@ export function OptionsRow({ editor }: { editor: SkinEditor }): ReactElement {
         label="Symmetry"
         isChecked={symmetry}
         onPress={() => updateSettings({ symmetry: !symmetry })}
+        style={styles.toggle}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   option: { flex: 1, maxWidth: 216 },
   hint: { flex: 1, textAlign: 'center' },
-});
+  toggle: { borderWidth: 3, borderColor: colors.surface },
+}));

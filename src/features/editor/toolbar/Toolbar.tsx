@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CurrentColorButton } from './CurrentColorButton';
 import { OptionsRow } from './OptionsRow';
-import { CurrentColorButton, Palette } from './Palette';
+import { PaletteGrid, PaletteRow } from './palettes';
 import { TOOL_CONTROLS } from './toolControls';
 import { ToolOption } from './ToolOption';
 import { ToolRow } from './ToolRow';
@@ -41,7 +42,7 @@ export const Toolbar = memo(function Toolbar({
           <CurrentColorButton onPress={onOpenColorSheet} />
           {secondaryControl}
         </View>
-        <Palette layout="grid" />
+        <PaletteGrid editor={editor} />
       </View>
     );
   }
@@ -52,7 +53,7 @@ export const Toolbar = memo(function Toolbar({
         <View style={styles.currentColor}>
           <CurrentColorButton onPress={onOpenColorSheet} />
         </View>
-        <Palette layout="row" />
+        <PaletteRow />
         {secondaryControl}
       </View>
       <ToolRow />
