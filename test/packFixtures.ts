@@ -40,8 +40,18 @@ export function createPackFiles() {
       serialize_name: 'castle',
       localization_name: 'castle',
       skins: [
-        { localization_name: 'knight', geometry: 'geometry.humanoid.custom', texture: 'knight.png', type: 'free' },
-        { localization_name: 'archer', geometry: 'geometry.humanoid.customSlim', texture: 'archer.png', type: 'free' },
+        {
+          localization_name: 'knight',
+          geometry: 'geometry.humanoid.custom',
+          texture: 'knight.png',
+          type: 'free',
+        },
+        {
+          localization_name: 'archer',
+          geometry: 'geometry.humanoid.customSlim',
+          texture: 'archer.png',
+          type: 'free',
+        },
       ],
     },
     'texts/en_US.lang': [
@@ -73,7 +83,10 @@ export async function readExportedPack(bytes: Uint8Array) {
   const skinList = JSON.parse(await readText('skins.json'));
   const langText = await readText('texts/en_US.lang');
   const translations = Object.fromEntries(
-    langText.trimEnd().split('\n').map((line) => line.split(/=(.*)/, 2)),
+    langText
+      .trimEnd()
+      .split('\n')
+      .map((line) => line.split(/=(.*)/, 2)),
   );
   return {
     paths: Object.keys(archive.files),

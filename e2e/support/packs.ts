@@ -15,7 +15,9 @@ export function getEntryRow(page: Page, index: number) {
 }
 
 export async function expectEntryNames(page: Page, expectedNames: string[]) {
-  await expect(page.getByRole('textbox', { name: 'Name of skin' })).toHaveCount(expectedNames.length);
+  await expect(page.getByRole('textbox', { name: 'Name of skin' })).toHaveCount(
+    expectedNames.length,
+  );
   for (const [index, name] of expectedNames.entries()) {
     await expect(getEntryNameField(page, index)).toHaveValue(name);
   }
@@ -52,6 +54,9 @@ export async function importPack(page: Page, bytes: Uint8Array) {
 export async function exportPack(page: Page) {
   const file = await downloadFile(getButton(page, 'Export .mcpack'));
   const pack = await readExportedPack(file.buffer);
-  const skins = pack.skins.map((skin) => ({ ...skin, pixels: new Uint8Array(PNG.sync.read(skin.png).data) }));
+  const skins = pack.skins.map((skin) => ({
+    ...skin,
+    pixels: new Uint8Array(PNG.sync.read(skin.png).data),
+  }));
   return { ...pack, skins, file };
 }

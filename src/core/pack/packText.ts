@@ -12,9 +12,10 @@ function convertToFullWidth(symbols: string): string {
   );
 }
 
-/** Returns single-line text without the game's `§` formatting codes. */
+/** Returns single-line text without the game's `§` formatting codes, or "" if none is visible. */
 export function normalizeName(text: string): string {
-  return normalizeLine(text.replace(/§[0-9a-z]?/gi, ''));
+  const name = normalizeLine(text.replace(/§[0-9a-z]?/gi, ''));
+  return /[^\s\p{Cf}]/u.test(name) ? name : '';
 }
 
 /** Returns a name as a pack file holds it: `.lang` syntax becomes its full-width form. */

@@ -32,8 +32,7 @@ function createTextSchema(formatText: (text: string) => string, maxLength: numbe
 }
 
 function createNameSchema(requiredMessage: string): StringSchema {
-  // A name of only spaces and zero-width characters would be invisible in the game.
-  return createTextSchema(escapeName, MAX_NAME_LENGTH).matches(/[^\s\p{Cf}]/u, requiredMessage);
+  return createTextSchema(escapeName, MAX_NAME_LENGTH).required(requiredMessage);
 }
 
 const PACK_SCHEMA = object({
