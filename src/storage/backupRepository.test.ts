@@ -25,9 +25,10 @@ function expectEqualRecords(actual, expected) {
   expect(serializeRecords(actual)).toEqual(serializeRecords(expected));
 }
 
-const textArbitrary = fc
-  .oneof(fc.string({ unit: 'grapheme', maxLength: 50 }), fc.constantFrom('../a', '"\\\n', 'Knight'))
-  .filter((text) => !text.startsWith('\ufeff'));
+const textArbitrary = fc.oneof(
+  fc.string({ unit: 'grapheme', maxLength: 50 }),
+  fc.constantFrom('../a', '"\\\n', 'Knight'),
+);
 const pixelsArbitrary = fc
   .uint8Array({ minLength: 1, maxLength: 61 })
   .map((bytes) =>

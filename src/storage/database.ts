@@ -31,6 +31,11 @@ function translateError(error: unknown): unknown {
     : error;
 }
 
+/** Applies the settings that SQLite keeps per connection. */
+export async function configureConnection(connection: SqlExecutor): Promise<void> {
+  await connection.execute('PRAGMA foreign_keys = ON');
+}
+
 export function createDatabase(connection: SqlExecutor): Database {
   const listeners = new Set<(changedTopics: ChangeTopic[]) => void>();
   let queueTail: Promise<unknown> = Promise.resolve();

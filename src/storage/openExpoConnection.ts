@@ -1,14 +1,15 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteOpenOptions, type SQLiteStatement } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import { openInSingleTab } from './browser/openInSingleTab';
+import { isQuotaException, openWithQuotaRecovery } from './browser/quotaRecovery';
 import { type DescribingExecutor, transferBlobsAsHex } from './browser/transferBlobsAsHex';
 import type { SqlExecutor, SqlRow } from './database';
 
 const DATABASE_NAME = 'skins.db';
 
-async function openConnection(): Promise<DescribingExecutor> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+async function openConnection(options?: SQLiteOpenOptions): Promise<DescribingExecutor> {
+  const database = await openDatabaseAsync(DATABASE_NAME, options);
 
   // The database's own helpers replace a statement's error with the error from finalizing it.
   async function runWithStatement<Result>(
@@ -16,7 +17,10 @@ async function openConnection(): Promise<DescribingExecutor> {
     operation: (statement: SQLiteStatement) => Promise<Result>,
   ): Promise<Result> {
     const statement = await database.prepareAsync(sql);
-    return operation(statement).finally(() => statement.finalizeAsync().catch(() => undefined));
+    const result = operation(statement);
+    const wasInterrupted = await result.then(() => false, isQuotaException);
+    if (!wasInterrupted) await statement.finalizeAsync().catch(() => undefined);
+    return result;
   }
 
   return {
@@ -29,7 +33,11 @@ async function openConnection(): Promise<DescribingExecutor> {
   };
 }
 
-export async function openExpoConnection(): Promise<SqlExecutor> {
+async function openBrowserConnection(): Promise<SqlExecutor> {
+  return transferBlobsAsHex(await openConnection({ useNewConnection: true }));
+}
+
+export function openExpoConnection(): Promise<SqlExecutor> {
   if (Platform.OS !== 'web') return openConnection();
-  return transferBlobsAsHex(await openInSingleTab(openConnection));
+  return openInSingleTab(() => openWithQuotaRecovery(openBrowserConnection));
 }

@@ -28,7 +28,7 @@ const NOTICES = [
     icon: Globe,
     title: 'What uses the internet',
     detail:
-      'The Library and Player Lookup use this app’s server. It asks Mojang for the player you look up and briefly keeps the answer, but not who asked.',
+      'The Library and Player Lookup use this app’s server. It asks Mojang for the player you look up and keeps the answer for a while, but not who asked.',
   },
 ];
 

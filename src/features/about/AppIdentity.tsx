@@ -6,7 +6,7 @@ import { GridLines, RulerTicks } from '../../ui/GridLines';
 import { Text } from '../../ui/Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
 
-const LOGO_SIZE_DP = 64;
+const LOGO_SIZE_DP = 88;
 
 export function AppIdentity(): ReactElement {
   const styles = useStyles();
@@ -38,6 +38,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.mat,
   },
-  logo: { width: LOGO_SIZE_DP, height: LOGO_SIZE_DP },
+  // The image has a transparent margin for the splash screen's circular mask.
+  logo: { width: LOGO_SIZE_DP, height: LOGO_SIZE_DP, margin: -SPACING.sm },
   texts: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import type { Database } from '../database';
+import { configureConnection, type Database } from '../database';
 import { StorageError } from '../StorageError';
 import { HISTORY_TABLES } from './v1/historyTables';
 import { LIBRARY_CACHE_TABLES } from './v1/libraryCacheTables';
@@ -37,5 +37,5 @@ export async function migrateDatabase(database: Database): Promise<void> {
       await transaction.execute(`PRAGMA user_version = ${SCHEMA_VERSION}`);
     });
   }
-  await database.execute('PRAGMA foreign_keys = ON');
+  await configureConnection(database);
 }
