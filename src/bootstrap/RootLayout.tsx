@@ -1,12 +1,19 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { BROWSER_STACK_PROPS } from './browserStackProps';
 import { IncomingFileImporter } from '../features/skin-import';
 import { ThumbnailProvider } from '../features/thumbnails';
 import { SheetHost } from '../ui/SheetHost';
 import { useTheme } from '../ui/theme';
+
+// From iOS 26, swipe-back starts anywhere by default and would capture drags.
+const PHONE_STACK_PROPS = {
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
+};
 
 export function RootLayout(): ReactElement {
   const { colors, isDark } = useTheme();
@@ -21,8 +28,7 @@ export function RootLayout(): ReactElement {
         <StatusBar style="light" />
         <ThumbnailProvider>
           <SheetHost>
-            {/* From iOS 26, swipe-back starts anywhere by default and would capture drags. */}
-            <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+            <Stack {...(Platform.OS === 'web' ? BROWSER_STACK_PROPS : PHONE_STACK_PROPS)}>
               <Stack.Screen name="(tabs)" />
               <Stack.Screen name="skins/[id]" options={{ gestureEnabled: false }} />
             </Stack>
