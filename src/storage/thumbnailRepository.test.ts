@@ -10,23 +10,19 @@ test('a picture is the thumbnail until the pixels change', async () => {
   const { connection, skinRepository, thumbnailRepository } = await openTestStorage();
   const [{ id, checksum }] = await createStoredSkins({ skinRepository }, ['Fox']);
   await thumbnailRepository.savePicture(id, checksum, PICTURE);
-  await thumbnailRepository.saveRendering(id, checksum, RENDERING);
+  await thumbnailRepository.saveRenderings([{ recordId: id, checksum, png: RENDERING }]);
   await skinRepository.renameSkin(id, 'Owl');
-  expect(await thumbnailRepository.getThumbnail(id, checksum)).toMatchObject({
-    isPicture: true,
-    png: PICTURE,
-  });
+  expect(await thumbnailRepository.getThumbnail(id, checksum)).toMatchObject({ png: PICTURE });
 
   await updateSkinTexture(connection, id, createSkinFixture('slim'));
   const { checksum: newChecksum } = await skinRepository.getSkin(id);
   expect(await thumbnailRepository.getThumbnail(id, newChecksum)).toBeNull();
 
-  await thumbnailRepository.saveRendering(id, newChecksum, RENDERING);
-  await thumbnailRepository.saveRendering(id, checksum, Uint8Array.of(3));
-  expect(await thumbnailRepository.getThumbnail(id, newChecksum)).toMatchObject({
-    isPicture: false,
-    png: RENDERING,
-  });
+  await thumbnailRepository.saveRenderings([
+    { recordId: id, checksum: newChecksum, png: RENDERING },
+  ]);
+  await thumbnailRepository.saveRenderings([{ recordId: id, checksum, png: Uint8Array.of(3) }]);
+  expect(await thumbnailRepository.getThumbnail(id, newChecksum)).toMatchObject({ png: RENDERING });
 });
 
 test('a thumbnail is deleted with its skin or pack, and a late rendering is not stored', async () => {
@@ -37,7 +33,7 @@ test('a thumbnail is deleted with its skin or pack, and a late rendering is not 
   const [entry] = (await packRepository.getPackOutline(packId)).entries;
   async function saveAndListRecordIds() {
     for (const { id, checksum } of [skin, entry])
-      await thumbnailRepository.saveRendering(id, checksum, RENDERING);
+      await thumbnailRepository.saveRenderings([{ recordId: id, checksum, png: RENDERING }]);
     return (await connection.execute('SELECT record_id FROM thumbnails')).map(
       (row) => row.record_id,
     );

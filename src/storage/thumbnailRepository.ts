@@ -6,8 +6,6 @@ export interface StoredThumbnail {
   recordId: string;
   /** The record's checksum when the image was made. */
   checksum: number;
-  /** True for a picture from Skin Preview, false for a rendered figure. */
-  isPicture: boolean;
   png: Uint8Array;
 }
 
@@ -15,8 +13,8 @@ export interface StoredThumbnail {
 export interface ThumbnailRepository {
   /** Returns null unless the stored image was made at `checksum`. */
   getThumbnail(recordId: string, checksum: number): Promise<StoredThumbnail | null>;
-  /** Does nothing if the record was changed or deleted, or has a current picture. */
-  saveRendering(recordId: string, checksum: number, png: Uint8Array): Promise<void>;
+  /** Skips each record that was changed or deleted, or already has a current image. */
+  saveRenderings(renderings: StoredThumbnail[]): Promise<void>;
   /**
    * Makes `png` the skin's thumbnail until its checksum changes. Rejects with `RECORD_NOT_FOUND`
    * or `STORAGE_FULL`.
@@ -30,34 +28,35 @@ export function createThumbnailRepository(database: Database): ThumbnailReposito
   return {
     async getThumbnail(recordId, checksum) {
       const [row] = await database.execute(
-        'SELECT is_picture, png FROM thumbnails WHERE record_id = ? AND checksum = ?',
+        'SELECT png FROM thumbnails WHERE record_id = ? AND checksum = ?',
         [recordId, checksum],
       );
       if (!row || !ArrayBuffer.isView(row.png)) return null;
-      return { recordId, checksum, isPicture: row.is_picture === 1, png: row.png };
+      return { recordId, checksum, png: row.png };
     },
 
-    async saveRendering(recordId, checksum, png) {
-      await database.execute(
-        `INSERT INTO thumbnails (record_id, checksum, is_picture, png)
-        SELECT ?1, ?2, 0, ?3
-        WHERE EXISTS (SELECT 1 FROM skins WHERE id = ?1 AND checksum = ?2)
-          OR EXISTS (SELECT 1 FROM pack_entries WHERE id = ?1 AND checksum = ?2)
-        ON CONFLICT (record_id) DO UPDATE SET checksum = ?2, is_picture = 0, png = ?3
-        WHERE checksum <> ?2 OR NOT is_picture`,
-        [recordId, checksum, png],
-      );
-    },
+    saveRenderings: (renderings) =>
+      database.runTransaction([], async (transaction) => {
+        for (const { recordId, checksum, png } of renderings) {
+          await transaction.execute(
+            `INSERT INTO thumbnails (record_id, checksum, png) SELECT ?1, ?2, ?3
+            WHERE EXISTS (SELECT 1 FROM skins WHERE id = ?1 AND checksum = ?2)
+              OR EXISTS (SELECT 1 FROM pack_entries WHERE id = ?1 AND checksum = ?2)
+            ON CONFLICT (record_id) DO UPDATE SET checksum = ?2, png = ?3 WHERE checksum <> ?2`,
+            [recordId, checksum, png],
+          );
+        }
+      }),
 
     async savePicture(skinId, checksum, png) {
       await database.runTransaction([], async (transaction) => {
         await selectSkin(transaction, skinId);
         await transaction.execute(
-          'INSERT OR REPLACE INTO thumbnails (record_id, checksum, is_picture, png) VALUES (?, ?, 1, ?)',
+          'INSERT OR REPLACE INTO thumbnails (record_id, checksum, png) VALUES (?, ?, ?)',
           [skinId, checksum, png],
         );
       });
-      const picture = { recordId: skinId, checksum, isPicture: true, png };
+      const picture = { recordId: skinId, checksum, png };
       pictureListeners.forEach((listener) => listener(picture));
     },
 

@@ -7,14 +7,12 @@ import { createThemedStyles } from './theme';
 interface ThumbnailTileProps {
   /** Undefined while the image loads. */
   uri: string | undefined;
-  /** A picture has its own background and covers the tile. */
-  isPicture?: boolean;
   /** Must give the tile its size. */
   style: StyleProp<ViewStyle>;
 }
 
 /** Shows a skin's thumbnail on mat grid lines. It is decorative; the control around it has the name. */
-export function ThumbnailTile({ uri, isPicture = false, style }: ThumbnailTileProps): ReactElement {
+export function ThumbnailTile({ uri, style }: ThumbnailTileProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.tile, style]}>
@@ -26,8 +24,8 @@ export function ThumbnailTile({ uri, isPicture = false, style }: ThumbnailTilePr
           testID="thumbnail"
           source={{ uri }}
           fadeDuration={0}
-          resizeMode={isPicture ? 'cover' : 'contain'}
-          style={isPicture ? styles.picture : styles.figure}
+          resizeMode="contain"
+          style={styles.figure}
         />
       )}
     </View>
@@ -37,5 +35,4 @@ export function ThumbnailTile({ uri, isPicture = false, style }: ThumbnailTilePr
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { overflow: 'hidden', backgroundColor: colors.tile, pointerEvents: 'none' },
   figure: { position: 'absolute', top: '6%', left: '6%', width: '88%', height: '88%' },
-  picture: { position: 'absolute', width: '100%', height: '100%' },
 }));

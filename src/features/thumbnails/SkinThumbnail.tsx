@@ -44,5 +44,5 @@ export function SkinThumbnail({
 
   const thumbnail =
     loadedThumbnail?.recordId === recordId ? loadedThumbnail : loader.getCachedThumbnail(recordId);
-  return <ThumbnailTile uri={thumbnail?.uri} isPicture={thumbnail?.isPicture} style={style} />;
+  return <ThumbnailTile uri={thumbnail?.uri} style={style} />;
 }

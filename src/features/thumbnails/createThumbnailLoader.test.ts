@@ -68,7 +68,7 @@ test('the memory cache evicts the least recently used image', async () => {
   const { loader } = await setUpLoader();
   const png = new Uint8Array(500_000);
   for (let index = 0; index < 20; index++) {
-    loader.cacheThumbnail({ recordId: `${index}`, checksum: 0, isPicture: true, png });
+    loader.cacheThumbnail({ recordId: `${index}`, checksum: 0, png });
   }
 
   expect(loader.getCachedThumbnail('0')).toBeUndefined();

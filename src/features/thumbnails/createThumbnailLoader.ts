@@ -6,6 +6,7 @@ import { renderThumbnailPng } from '../../core/thumbnail/renderThumbnailPng';
 import type { StoredThumbnail, ThumbnailRepository } from '../../storage/thumbnailRepository';
 
 const MAX_CACHED_URI_CHARACTERS = 4_000_000;
+const MAX_WRITE_BATCH_SIZE = 12;
 
 export interface ThumbnailRequest {
   /** The id of a local skin or of a pack entry. With `checksum` it is the cache key. */
@@ -34,6 +35,21 @@ export function createThumbnailLoader(repository: ThumbnailRepository): Thumbnai
   });
   // One request at a time keeps the database's queue free for saves, however fast a list scrolls.
   let queueTail: Promise<unknown> = Promise.resolve();
+  let queuedRequestCount = 0;
+  const unsavedRenderings: StoredThumbnail[] = [];
+
+  function findCurrentThumbnail({ recordId, checksum }: ThumbnailRequest): Thumbnail | undefined {
+    const thumbnail = cache.get(recordId);
+    return thumbnail?.checksum === checksum ? thumbnail : undefined;
+  }
+
+  /** Writes in batches, because a commit waits for the disk and the next read waits for it. */
+  function finishRequest(): void {
+    queuedRequestCount--;
+    if (unsavedRenderings.length < (queuedRequestCount > 0 ? MAX_WRITE_BATCH_SIZE : 1)) return;
+    // After a failed write, the only cost is rendering again in a later session.
+    repository.saveRenderings(unsavedRenderings.splice(0)).catch(() => undefined);
+  }
 
   function cacheThumbnail({ png, ...fields }: StoredThumbnail): Thumbnail {
     const thumbnail = { ...fields, uri: createPngDataUri(png) };
@@ -53,10 +69,9 @@ export function createThumbnailLoader(repository: ThumbnailRepository): Thumbnai
     // Rendering blocks the thread, so pending touches and frames go first.
     await new Promise((resolve) => setTimeout(resolve));
     if (signal.aborted) return undefined;
-    const png = renderThumbnailPng(texture);
-    // After a failed write, the only cost is rendering again in a later session.
-    repository.saveRendering(recordId, checksum, png).catch(() => undefined);
-    return cacheThumbnail({ recordId, checksum, isPicture: false, png });
+    const rendering = { recordId, checksum, png: renderThumbnailPng(texture) };
+    unsavedRenderings.push(rendering);
+    return cacheThumbnail(rendering);
   }
 
   return {
@@ -64,10 +79,13 @@ export function createThumbnailLoader(repository: ThumbnailRepository): Thumbnai
     cacheThumbnail,
 
     async loadThumbnail(request, signal) {
-      const cachedThumbnail = cache.get(request.recordId);
-      if (cachedThumbnail?.checksum === request.checksum) return cachedThumbnail;
-      const result = queueTail.then(() => readOrRenderThumbnail(request, signal));
-      queueTail = result.catch(() => undefined);
+      const cachedThumbnail = findCurrentThumbnail(request);
+      if (cachedThumbnail) return cachedThumbnail;
+      queuedRequestCount++;
+      const result = queueTail.then(
+        () => findCurrentThumbnail(request) ?? readOrRenderThumbnail(request, signal),
+      );
+      queueTail = result.then(finishRequest, finishRequest);
       return result;
     },
   };

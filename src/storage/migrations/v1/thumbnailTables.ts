@@ -5,7 +5,6 @@ export const THUMBNAIL_TABLES = [
   `CREATE TABLE thumbnails (
     record_id TEXT PRIMARY KEY NOT NULL,
     checksum INTEGER NOT NULL,
-    is_picture INTEGER NOT NULL,
     png BLOB NOT NULL
   )`,
   ...RECORD_TABLES.map(
