@@ -11,6 +11,8 @@ import {
 } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
+import { TOUCH_BLOCKING_COLOR } from './theme';
+
 const DOUBLE_TAP_INTERVAL_MS = 300;
 const GUARD_RADIUS_DP = 20;
 
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
     width: 2 * GUARD_RADIUS_DP,
     height: 2 * GUARD_RADIUS_DP,
     margin: -GUARD_RADIUS_DP,
+    backgroundColor: TOUCH_BLOCKING_COLOR,
   },
 });

@@ -9,7 +9,6 @@ import {
   Platform,
   Pressable,
   ScrollView,
-  StyleSheet,
   View,
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -21,7 +20,7 @@ import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetHost';
 import { SnackbarOutlet } from './Snackbar';
 import { Text } from './Text';
-import { CORNER_RADIUS, createThemedStyles, SPACING } from './theme';
+import { CORNER_RADIUS, createThemedStyles, SPACING, TOUCH_BLOCKING_COLOR } from './theme';
 import { useBackHandler } from './useBackHandler';
 
 export const SHEET_MAX_WIDTH = 520;
@@ -96,7 +95,7 @@ function SheetPanel({
         tabIndex={-1}
         testID="sheet-backdrop"
         onPress={onDismiss}
-        style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
+        style={[styles.backdrop, hasScrim && styles.scrim]}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.column, { paddingTop: top }]}>
         <View style={styles.snackbarArea}>
@@ -144,6 +143,7 @@ function SheetPanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   root: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: TOUCH_BLOCKING_COLOR },
   scrim: { backgroundColor: colors.scrim },
   column: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   snackbarArea: {

@@ -77,6 +77,9 @@ export const CORNER_RADIUS = 4;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 
+/** Invisible. On Android, gesture-handler passes touches through a view that has no background. */
+export const TOUCH_BLOCKING_COLOR = '#00000001';
+
 export const FONT_FAMILIES = { body: 'Barlow_500Medium', label: 'BarlowSemiCondensed_600SemiBold' };
 
 export const TYPOGRAPHY = {
