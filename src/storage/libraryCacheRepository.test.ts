@@ -31,6 +31,14 @@ test('a save replaces the previous record', async () => {
   expect(await repository.getImage('a')).toEqual(expectedImage);
 });
 
+test('concurrent image saves share one transaction', async () => {
+  const execute = jest.spyOn(connection, 'execute');
+  await Promise.all(['a', 'b', 'c'].map((key) => repository.saveImage(key, createImage(10, 1))));
+
+  expect(execute.mock.calls.filter(([sql]) => sql === 'COMMIT')).toHaveLength(1);
+  expect(await connection.execute('SELECT 1 FROM library_images')).toHaveLength(3);
+});
+
 test('the least recently fetched images are evicted at capacity', async () => {
   for (const [index, cacheKey] of ['a', 'b', 'c', 'd', 'a', 'e', 'f'].entries()) {
     await repository.saveImage(cacheKey, createImage(IMAGE_CACHE_CAPACITY_BYTES / 4, index));

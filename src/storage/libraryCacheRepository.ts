@@ -1,4 +1,4 @@
-import type { Database, SqlRow, SqlValue } from './database';
+import type { Database, SqlExecutor, SqlRow, SqlValue } from './database';
 import { type LibrarySkin, parseLibraryIndex } from '../core/contracts/librarySkin';
 import { BYTES_PER_MEGABYTE } from '../core/limits';
 
@@ -21,7 +21,33 @@ export interface LibraryCacheRepository {
   saveImage(cacheKey: string, image: CachedImage): Promise<void>;
 }
 
+async function insertImages(
+  executor: SqlExecutor,
+  images: Map<string, CachedImage>,
+): Promise<void> {
+  for (const [cacheKey, { png, fetchedAtMs }] of images) {
+    await executor.execute(
+      `INSERT OR REPLACE INTO library_images (cache_key, fetched_at_ms, byte_length, png)
+      VALUES (?, ?, ?, ?)`,
+      [cacheKey, fetchedAtMs, png.length, png],
+    );
+  }
+  await executor.execute(
+    `DELETE FROM library_images WHERE rowid IN (
+      SELECT image_id FROM (
+        SELECT rowid AS image_id,
+          sum(byte_length) OVER (ORDER BY fetched_at_ms DESC ROWS UNBOUNDED PRECEDING) AS total_bytes
+        FROM library_images
+      ) WHERE total_bytes > ?
+    )`,
+    [IMAGE_CACHE_CAPACITY_BYTES],
+  );
+}
+
 export function createLibraryCacheRepository(database: Database): LibraryCacheRepository {
+  // Images that wait for the database share one commit, so that they delay other queries less.
+  let queuedBatch: { images: Map<string, CachedImage>; completion: Promise<void> } | null = null;
+
   const readRecord = <Value>(
     sql: string,
     parameters: SqlValue[],
@@ -58,25 +84,22 @@ export function createLibraryCacheRepository(database: Database): LibraryCacheRe
             : null,
       ),
 
-    saveImage: (cacheKey, { png, fetchedAtMs }) =>
-      database
-        .runTransaction([], async (transaction) => {
-          await transaction.execute(
-            `INSERT OR REPLACE INTO library_images (cache_key, fetched_at_ms, byte_length, png)
-            VALUES (?, ?, ?, ?)`,
-            [cacheKey, fetchedAtMs, png.length, png],
-          );
-          await transaction.execute(
-            `DELETE FROM library_images WHERE rowid IN (
-              SELECT image_id FROM (
-                SELECT rowid AS image_id,
-                  sum(byte_length) OVER (ORDER BY fetched_at_ms DESC ROWS UNBOUNDED PRECEDING) AS total
-                FROM library_images
-              ) WHERE total > ?
-            )`,
-            [IMAGE_CACHE_CAPACITY_BYTES],
-          );
-        })
-        .catch(() => undefined),
+    saveImage(cacheKey, image) {
+      if (!queuedBatch) {
+        const images = new Map<string, CachedImage>();
+        const closeBatch = (): void => {
+          if (queuedBatch?.images === images) queuedBatch = null;
+        };
+        const completion = database
+          .runTransaction([], (transaction) => {
+            closeBatch();
+            return insertImages(transaction, images);
+          })
+          .catch(closeBatch);
+        queuedBatch = { images, completion };
+      }
+      queuedBatch.images.set(cacheKey, image);
+      return queuedBatch.completion;
+    },
   };
 }

@@ -10,9 +10,9 @@ export interface LibraryTag {
 
 interface SearchRecord {
   skin: LibrarySkin;
-  titleText: string;
-  /** The title and the tags. */
-  fullText: string;
+  /** The title, followed by the tags. */
+  text: string;
+  titleLength: number;
   tagKeys: string[];
 }
 
@@ -54,7 +54,12 @@ export function createSearchIndex(skins: readonly LibrarySkin[]): SearchIndex {
       tag.skinCount++;
     }
     const titleText = createSearchKey(skin.title);
-    return { skin, titleText, fullText: `${titleText} ${tagKeys.join(' ')}`, tagKeys };
+    return {
+      skin,
+      text: `${titleText} ${tagKeys.join(' ')}`,
+      titleLength: titleText.length,
+      tagKeys,
+    };
   });
 
   tagsByKey.delete('');
@@ -62,13 +67,6 @@ export function createSearchIndex(skins: readonly LibrarySkin[]): SearchIndex {
     (first, second) => second.skinCount - first.skinCount || (first.key < second.key ? -1 : 1),
   );
   return { records, tags };
-}
-
-function containsAllWords(text: string, words: string[]): boolean {
-  for (let index = 0; index < words.length; index++) {
-    if (!text.includes(words[index])) return false;
-  }
-  return true;
 }
 
 /**
@@ -84,8 +82,14 @@ export function searchLibrary(
   const tagMatches: LibrarySkin[] = [];
   records.forEach((record) => {
     if (tagKey !== null && !record.tagKeys.includes(tagKey)) return;
-    if (!containsAllWords(record.fullText, words)) return;
-    (containsAllWords(record.titleText, words) ? titleMatches : tagMatches).push(record.skin);
+    let matches = titleMatches;
+    // An indexed loop avoids an iterator per record, which is slow on Hermes.
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+      const offset = record.text.indexOf(words[wordIndex]);
+      if (offset < 0) return;
+      if (offset > record.titleLength) matches = tagMatches;
+    }
+    matches.push(record.skin);
   });
   return titleMatches.concat(tagMatches);
 }

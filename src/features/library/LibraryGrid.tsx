@@ -8,10 +8,10 @@ import { CARD_MARGIN_DP, LibraryCard } from './LibraryCard';
 import type { LibrarySkin } from '../../core/contracts/librarySkin';
 import { MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui/theme';
 
-const PREFERRED_COLUMN_WIDTH_DP = 190;
+const PREFERRED_COLUMN_WIDTH_DP = 185;
 const TILE_HEIGHT_TO_COLUMN_WIDTH = 1.1;
 /** Keeps a whole card in view on a phone in landscape. */
-const MAX_TILE_HEIGHT_TO_WINDOW_HEIGHT = 0.29;
+const MAX_TILE_HEIGHT_TO_WINDOW_HEIGHT = 0.33;
 
 interface LibraryGridProps extends DownloadPolicy {
   skins: LibrarySkin[];
