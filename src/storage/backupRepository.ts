@@ -1,6 +1,6 @@
+import { createSkinRestorer } from './backup/createSkinRestorer';
 import { ignoreUnreadableRecord } from './backup/ignoreUnreadableRecord';
 import { restorePack } from './backup/restorePack';
-import { createSkinRestorer } from './backup/createSkinRestorer';
 import type { RestoreOutcome } from './backup/types';
 import type { Database, SqlExecutor } from './database';
 import { selectEntries } from './packEntryRows';
