@@ -19,6 +19,10 @@ const DESCRIPTIONS: Record<string, ErrorDescription | undefined> = {
   },
   INVALID_IMAGE: { title: 'Could not open the picture', detail: 'Choose a PNG or JPEG.' },
   IMAGE_TOO_LARGE: { title: 'Picture is too large', detail: 'The limit is 52 megapixels.' },
+  STORAGE_UNAVAILABLE: {
+    title: 'This browser cannot keep your skins',
+    detail: 'Use an https address or localhost, outside private browsing.',
+  },
   STORAGE_FULL: {
     title: 'Not enough space',
     detail: 'Free some space on this device, then try again.',
