@@ -1,3 +1,4 @@
+import { expectNoSeriousViolation } from './support/accessibility';
 import {
   drawStroke,
   getRadio,
@@ -52,6 +53,21 @@ test('strokes, history and settings survive a reload once the header says Saved'
   expect(await exportChangedIndices(page)).toEqual([]);
 });
 
+test('the page asks before unloading only while an edit is unsaved', async ({ page }) => {
+  await drawStroke(page, '3d', [12, 12]);
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  await waitUntilSaved(page);
+
+  // One task dispatches every event, so the undo cannot be saved in between.
+  const isUnloadPrevented = await page.evaluate(() => {
+    const attemptUnload = () => dispatchEvent(new Event('beforeunload', { cancelable: true }));
+    const whileSaved = !attemptUnload();
+    dispatchEvent(new KeyboardEvent('keydown', { key: 'z', ctrlKey: true }));
+    return { whileSaved, whileUnsaved: !attemptUnload() };
+  });
+  expect(isUnloadPrevented).toEqual({ whileSaved: false, whileUnsaved: true });
+});
+
 test('the model switch converts the arms, restores them, or keeps the pixels', async ({ page }) => {
   await switchModel(page, 'Slim');
   expect(await exportChangedIndices(page, convertArms(ORIGINAL, 'slim').pixels)).toEqual([]);
@@ -103,7 +119,9 @@ test('keyboard shortcuts act on the editor, but not while a sheet is open', asyn
   await expect(getRadio(page, 'Size 2')).toBeChecked();
 });
 
-test('the canvas keeps 55% of the height with every control on screen', async ({ page }) => {
+test('at each size the canvas keeps 55% of the height, and the controls are accessible', async ({
+  page,
+}) => {
   await tapRadios(page, 'Noise');
   for (const [width, height] of [
     [390, 844],
@@ -118,5 +136,6 @@ test('the canvas keeps 55% of the height with every control on screen', async ({
     await expect
       .poll(async () => (await page.getByTestId('editor-canvas').boundingBox()).height)
       .toBeGreaterThanOrEqual(0.55 * height);
+    await expectNoSeriousViolation(page);
   }
 });

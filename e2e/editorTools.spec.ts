@@ -43,11 +43,12 @@ test('symmetry paints both arms, and Undo and Redo act on both', async ({ page }
 
 test('with Outer selected, painting over a Base region in 2D changes nothing', async ({ page }) => {
   await openEditor(page, ORIGINAL_PIXELS);
-  await tapRadios(page, '2D', 'Outer', 'Size 4');
-  await drawStroke(page, '2d', [22, 12], [31, 12]);
-  await drawStroke(page, '2d', [31, 12]);
-  await tapRadios(page, 'Size 1');
+  await tapRadios(page, '2D', 'Outer');
+  // This Outer pixel shows that touches reach the canvas.
   await drawStroke(page, '2d', [44, 12]);
+  await tapRadios(page, 'Size 4');
+  await drawStroke(page, '2d', [31, 12]);
+  await drawStroke(page, '2d', [22, 12], [31, 12]);
 
   expect(await exportChangedIndices(page)).toEqual([getPixelIndex(44, 12)]);
 });

@@ -18,9 +18,9 @@ import { getFace } from '../src/core/skin/uvLayout';
 const SKIN_ID = 'skin';
 
 /** The layer defaults to Base. */
-export type FaceName = `${BodyPart}.${FaceSide}` | `${BodyPart}.${FaceSide}.${Layer}`;
+type FaceName = `${BodyPart}.${FaceSide}` | `${BodyPart}.${FaceSide}.${Layer}`;
 
-export function getNamedFace(model: SkinModel, faceName: FaceName) {
+function getNamedFace(model: SkinModel, faceName: FaceName) {
   const [bodyPart, side, layer = 'base'] = faceName.split('.') as [BodyPart, FaceSide, Layer?];
   return getFace(model, layer, bodyPart, side);
 }

@@ -1,5 +1,6 @@
 import { EditorDriver } from '../../test/EditorDriver';
 import { createSkinFixture } from '../../test/skinFixtures';
+import { createStoredSkins } from '../../test/storedSkins';
 import { openTestStorage } from '../../test/testStorage';
 
 let storage;
@@ -8,9 +9,7 @@ beforeEach(async () => {
 });
 
 async function createEditedSkin() {
-  const [skin] = await storage.skinRepository.createSkins([
-    { ...createSkinFixture(), name: 'Knight', source: 'import', sourceRef: null },
-  ]);
+  const [skin] = await createStoredSkins(storage, ['Knight']);
   const driver = new EditorDriver(skin);
   const { editor } = driver;
   const repository = storage.editHistoryRepository;

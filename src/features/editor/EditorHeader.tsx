@@ -3,35 +3,14 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { Autosaver, SaveState } from './session/createAutosaver';
-import { useSaveState } from './session/sessionHooks';
+import { AutosaveStatus } from './autosaveIndicators';
+import type { Autosaver } from './session/createAutosaver';
 import { Button } from '../../ui/Button';
 import { BackButton, Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
-import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 
 /** Below this width the export button has no text, which leaves room for the name. */
 const MIN_EXPORT_LABEL_WIDTH = 360;
-
-const STATUS_LABELS: Record<SaveState['status'], string> = {
-  saved: 'Saved',
-  saving: 'Saving…',
-  failed: 'Not saved',
-};
-
-function SaveStatus({ autosaver }: { autosaver: Autosaver }): ReactElement {
-  const { status } = useSaveState(autosaver);
-  return (
-    <Text
-      variant="smallLabel"
-      color={status === 'failed' ? 'onMat' : 'onMatMuted'}
-      numberOfLines={1}
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-    >
-      {STATUS_LABELS[status]}
-    </Text>
-  );
-}
 
 interface EditorHeaderProps {
   name: string;
@@ -50,7 +29,7 @@ export function EditorHeader({
   return (
     <Header
       title={name}
-      subtitle={<SaveStatus autosaver={autosaver} />}
+      subtitle={<AutosaveStatus autosaver={autosaver} />}
       leading={<BackButton parentHref="/skins" />}
     >
       {width >= MIN_EXPORT_LABEL_WIDTH ? (

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { createHit } from '../../../test/EditorDriver';
 import { createTestServices, renderApp } from '../../../test/renderApp';
 import { createSkinFixture, listChangedPixelIndices } from '../../../test/skinFixtures';
+import { createStoredSkins } from '../../../test/storedSkins';
 import { EditorCanvas } from '../../rendering/EditorCanvas';
 
 // The phone presets have no GL context. The tests call the canvas's props as it would.
@@ -17,23 +17,21 @@ let services, skinId;
 beforeEach(async () => {
   EditorCanvas.mockImplementation(() => null);
   services = await createTestServices();
-  [{ id: skinId }] = await services.skinRepository.createSkins([
-    { ...ORIGINAL, name: 'Knight', source: 'import', sourceRef: null },
-  ]);
+  [{ id: skinId }] = await createStoredSkins(services, ['Knight']);
 });
 
 const getCanvasProps = () => EditorCanvas.mock.lastCall[0];
 const countChanges = ({ pixels }) => listChangedPixelIndices(ORIGINAL.pixels, pixels).length;
 const countStoredChanges = async () => countChanges(await services.skinRepository.getSkin(skinId));
 
-async function pressControl(role, name) {
+async function findAndPressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function openEditorAndFillHead() {
   renderApp(services, `/skins/${skinId}`);
-  await pressControl('radio', 'Fill');
-  await pressControl('radio', 'Whole body part');
+  await findAndPressControl('radio', 'Fill');
+  await findAndPressControl('radio', 'Whole body part');
   act(() => {
     const { paintTarget } = getCanvasProps();
     paintTarget.beginStroke(createHit('classic', 'head.front', 0, 0));
@@ -58,8 +56,8 @@ test('an edit is shown as saved once stored, and a gesture undoes it with a noti
 
 test('renaming updates the header', async () => {
   renderApp(services, `/skins/${skinId}`);
-  await pressControl('button', 'More');
-  await pressControl('button', 'Rename');
+  await findAndPressControl('button', 'More');
+  await findAndPressControl('button', 'Rename');
   const nameField = await screen.findByDisplayValue('Knight');
   fireEvent.changeText(nameField, 'Wizard');
   fireEvent(nameField, 'submitEditing');
@@ -86,12 +84,12 @@ describe('with a full database', () => {
   });
 
   test('leaving asks first', async () => {
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Keep editing');
+    await findAndPressControl('button', 'Back');
+    await findAndPressControl('button', 'Keep editing');
     expect(screen).toHavePathname(`/skins/${skinId}`);
 
-    await pressControl('button', 'Back');
-    await pressControl('button', 'Leave');
+    await findAndPressControl('button', 'Back');
+    await findAndPressControl('button', 'Leave');
     await waitFor(() => expect(screen).toHavePathname('/skins'));
   });
 
@@ -100,13 +98,12 @@ describe('with a full database', () => {
     EditorCanvas.mockImplementation(() => {
       throw new Error('simulated render error');
     });
-    await pressControl('radio', '2D');
+    await findAndPressControl('radio', '2D');
     await screen.findByText('Something went wrong');
     consoleError.mockRestore();
 
     EditorCanvas.mockClear().mockImplementation(() => null);
-    await pressControl('button', 'Try again');
-    act(() => router.navigate(`/skins/${skinId}`));
+    await findAndPressControl('button', 'Try again');
     await screen.findByText('Not saved');
     expect(countChanges(getCanvasProps().paintTarget.getTexture())).toBe(HEAD_PIXEL_COUNT);
   });
@@ -120,6 +117,6 @@ test.each([
   renderApp(services, `/skins/${skinId}`);
 
   await screen.findByRole('heading', { name: expectedTitle });
-  await pressControl('button', 'Go to My Skins');
+  await findAndPressControl('button', 'Go to My Skins');
   await waitFor(() => expect(screen).toHavePathname('/skins'));
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SaveFailureNotice } from './SaveFailureNotice';
+import { AutosaveFailureNotice } from './autosaveIndicators';
 import type { OpenSession } from './session/createSessionManager';
 import { useEditorActions, useModel, useSessionValue, useSetting } from './session/sessionHooks';
 import { useHistoryActions } from './useHistoryActions';
@@ -52,7 +52,7 @@ export function PaintSurface({
       />
       <View style={styles.topControls}>
         <ViewControls editor={editor} />
-        <SaveFailureNotice autosaver={autosaver} />
+        <AutosaveFailureNotice autosaver={autosaver} />
       </View>
       <BodyPartsControl
         hiddenParts={hiddenParts}

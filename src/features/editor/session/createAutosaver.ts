@@ -1,9 +1,9 @@
+import type { SaveState } from '../../save-status';
+
 const RETRY_INTERVAL_MS = 10_000;
 
-/** `failed` lasts until a write succeeds, so it also covers the retries. */
-export type SaveState = { status: 'saved' | 'saving' } | { status: 'failed'; error: unknown };
-
 export interface Autosaver {
+  /** `failed` lasts until a write succeeds, so it also covers the retries. */
   getState(): SaveState;
   subscribe(listener: () => void): () => void;
   /** Starts a write at once. Changes that arrive during a write share the next one. */

@@ -1,6 +1,7 @@
 import { createSessionManager } from './createSessionManager';
 import { createHit } from '../../../../test/EditorDriver';
 import { createSkinFixture, listChangedPixelIndices } from '../../../../test/skinFixtures';
+import { createStoredSkins } from '../../../../test/storedSkins';
 import { openTestStorage } from '../../../../test/testStorage';
 import { createStore } from '../../../bootstrap/createStore';
 import { editorActions, selectSettings } from '../../../core/editor/editSessionSlice';
@@ -23,9 +24,7 @@ function launchApp() {
 
 beforeEach(async () => {
   storage = await openTestStorage();
-  [{ id: skinId }] = await storage.skinRepository.createSkins([
-    { ...ORIGINAL, name: 'Knight', source: 'import', sourceRef: null },
-  ]);
+  [{ id: skinId }] = await createStoredSkins(storage, ['Knight']);
   jest.useFakeTimers();
   launchApp();
 });
