@@ -18,6 +18,9 @@ function createPhoneProject(platform) {
     transformIgnorePatterns,
     moduleNameMapper: {
       ...moduleNameMapper,
+      // Metro uses this source entry. The worklets plugin does not recognize the CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^react-native-reanimated/mock$': '<rootDir>/test/actualReanimated.js',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
