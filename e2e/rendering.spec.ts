@@ -50,7 +50,7 @@ test('the editor renders on demand, without React or a blocking call in a stroke
 
     await touch.dragFinger([
       { x: 4, y: 300 },
-      { x: 6, y: 300 },
+      { x: 34, y: 300 },
       { x: 4, y: 300 },
     ]);
     await waitUntilGlIdle(page);

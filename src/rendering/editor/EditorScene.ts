@@ -33,8 +33,6 @@ export interface StageStyle {
   pixelRatio: number;
 }
 
-const GRID_OPACITY = 0.3;
-
 /** The editor's two meshes: the stage and the skin. */
 export class EditorScene {
   readonly root = new Scene();
@@ -63,7 +61,6 @@ export class EditorScene {
       fragmentShader: SKIN_FRAGMENT_SHADER,
       uniforms: {
         skin: { value: this.texture },
-        gridOpacity: { value: 0 },
         pixelRatio: { value: 1 },
       },
       transparent: true,
@@ -91,7 +88,6 @@ export class EditorScene {
   setDisplayOptions(options: DisplayOptions): void {
     this.skinMesh.geometry.dispose();
     this.skinMesh.geometry = createEditorGeometry(options);
-    this.skinMesh.material.uniforms.gridOpacity.value = options.isGridVisible ? GRID_OPACITY : 0;
   }
 
   /** Uploads the whole texture: expo-gl ignores the parameters that a partial upload needs. */

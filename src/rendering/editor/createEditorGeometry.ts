@@ -7,6 +7,8 @@ import { type BodyPart, type FaceSide, type Layer, LAYERS } from '../../core/ski
 import { type Face, listFaces } from '../../core/skin/uvLayout';
 import { createQuadGeometry, type TexturedQuad } from '../gl/createQuadGeometry';
 
+type SurfaceKind = keyof typeof SURFACE_KINDS;
+
 /** Tints and shades tell the parts and faces of a blank figure apart. Paint gets neither. */
 const EMPTY_TINTS: Record<BodyPart, number[]> = {
   head: [0.97, 0.95, 0.89],
@@ -35,25 +37,33 @@ const UNFOLDED_EDGE_OPACITIES: Record<FaceSide, number[]> = {
   back: [0.35, 0.9, 0.9, 0.9],
 };
 const BOX_EDGE_OPACITIES = [0.25, 0.25, 0.25, 0.25];
+const GRID_OPACITY = 0.32;
+const EMPTY_OUTER_GRID_OPACITY = 0.2;
 
 /** Merges both layers for one draw call. Translucent quads come last, to blend over the rest. */
 export function createEditorGeometry(options: DisplayOptions): BufferGeometry {
-  const { model, mode, layer, isOuterVisible, hiddenParts } = options;
+  const { model, mode, layer, isOuterVisible, isGridVisible, hiddenParts } = options;
   const isVisible = (face: Face): boolean => !hiddenParts.includes(face.bodyPart);
 
-  function createQuad(face: Face, kind: keyof typeof SURFACE_KINDS): TexturedQuad {
+  function getGridOpacity(face: Face, kind: SurfaceKind): number {
+    if (isGridVisible && face.layer === layer) return GRID_OPACITY;
+    return kind === 'emptyGrid' ? EMPTY_OUTER_GRID_OPACITY : 0;
+  }
+
+  function createQuad(face: Face, kind: SurfaceKind): TexturedQuad {
     return {
       quad: getFaceQuad(face, model, mode),
       uvRect: face.uvRect,
       attributes: {
         surfaceKind: [SURFACE_KINDS[kind]],
+        gridOpacity: [getGridOpacity(face, kind)],
         emptyColor: EMPTY_TINTS[face.bodyPart].map((value) => value * EMPTY_SHADES[face.side]),
         edgeOpacities: mode === '2d' ? UNFOLDED_EDGE_OPACITIES[face.side] : BOX_EDGE_OPACITIES,
       },
     };
   }
 
-  function listLayerQuads(quadLayer: Layer, kind: keyof typeof SURFACE_KINDS): TexturedQuad[] {
+  function listLayerQuads(quadLayer: Layer, kind: SurfaceKind): TexturedQuad[] {
     return listFaces(model, quadLayer)
       .filter(isVisible)
       .map((face) => createQuad(face, kind));

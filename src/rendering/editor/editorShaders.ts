@@ -18,11 +18,13 @@ export const SKIN_VERTEX_SHADER = /* glsl */ `
   in vec4 texelBounds;
   in vec4 edgeOpacities;
   in vec3 emptyColor;
+  in float gridOpacity;
   in float surfaceKind;
   out vec2 vTexel;
   out vec4 vTexelBounds;
   out vec4 vEdgeOpacities;
   out vec3 vEmptyColor;
+  out float vGridOpacity;
   out float vSurfaceKind;
 
   void main() {
@@ -30,6 +32,7 @@ export const SKIN_VERTEX_SHADER = /* glsl */ `
     vTexelBounds = texelBounds;
     vEdgeOpacities = edgeOpacities;
     vEmptyColor = emptyColor;
+    vGridOpacity = gridOpacity;
     vSurfaceKind = surfaceKind;
     gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
   }
@@ -38,12 +41,12 @@ export const SKIN_VERTEX_SHADER = /* glsl */ `
 /** Colors stay in sRGB from the texture to the screen. The output has premultiplied alpha. */
 export const SKIN_FRAGMENT_SHADER = /* glsl */ `
   uniform sampler2D skin;
-  uniform float gridOpacity;
   uniform float pixelRatio;
   in vec2 vTexel;
   in vec4 vTexelBounds;
   in vec4 vEdgeOpacities;
   in vec3 vEmptyColor;
+  in float vGridOpacity;
   in float vSurfaceKind;
 
   const vec3 DARK_LINE = vec3(0.03, 0.08, 0.06);
@@ -84,16 +87,16 @@ export const SKIN_FRAGMENT_SHADER = /* glsl */ `
     vec4 pixelDistances = getEdgeDistances(vec4(center - 0.5, center + 0.5), texelSize);
     vec4 faceDistances = getEdgeDistances(vTexelBounds, texelSize);
     // Lines would fill pixels that are only a few dp wide.
-    vec4 gridFade = smoothstep(2.0, 9.0, texelSize).xyxy;
+    vec4 gridOpacities = vGridOpacity * smoothstep(2.0, 9.0, texelSize).xyxy;
 
     if (kind == ${SURFACE_KINDS.emptyGrid}) {
       // A light line beside a dark one is visible over any Base color.
-      vec4 isTopLeft = vec4(1.0, 1.0, 0.0, 0.0);
-      color = drawEdges(vec4(0.0), LIGHT_LINE, pixelDistances, vec4(0.7), 0.3 * gridFade * isTopLeft);
-      color = drawEdges(color, DARK_LINE, pixelDistances, vec4(0.7), 0.25 * gridFade * isTopLeft.zwxy);
-    } else if (gridOpacity > 0.0) {
+      vec4 opacities = vec4(gridOpacities.xy, 0.0, 0.0);
+      color = drawEdges(vec4(0.0), LIGHT_LINE, pixelDistances, vec4(0.7), opacities);
+      color = drawEdges(color, DARK_LINE, pixelDistances, vec4(0.7), opacities.zwxy);
+    } else if (vGridOpacity > 0.0) {
       vec3 lineColor = dot(color.rgb, vec3(0.3, 0.59, 0.11)) > 0.25 ? DARK_LINE : LIGHT_LINE * 0.7;
-      color = drawEdges(color, lineColor, pixelDistances, vec4(0.4), gridOpacity * gridFade);
+      color = drawEdges(color, lineColor, pixelDistances, vec4(0.4), gridOpacities);
     }
     color = drawEdges(color, DARK_LINE, faceDistances, 0.4 + 0.7 * vEdgeOpacities, vEdgeOpacities);
     if (kind == ${SURFACE_KINDS.dimmed}) color *= isPainted ? 0.35 : 0.16;
