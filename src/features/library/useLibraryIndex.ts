@@ -7,9 +7,9 @@ import type { LibrarySkin } from '../../core/contracts/librarySkin';
 import { useServices } from '../../services/useServices';
 import { useStoredData } from '../../services/useStoredData';
 import { isConnectionError } from '../../sources/isConnectionError';
+import { useIsRequestSlow } from '../../ui/useIsRequestSlow';
 
 export const LIBRARY_INDEX_KEY = 'libraryIndex';
-const SLOW_REQUEST_THRESHOLD_MS = 8000;
 const MAX_RETRY_COUNT = 3;
 
 export interface LibraryIndex {
@@ -17,7 +17,7 @@ export interface LibraryIndex {
   skins: LibrarySkin[] | undefined;
   /** The failure of the latest request. */
   error: unknown;
-  /** The request in flight has taken longer than `SLOW_REQUEST_THRESHOLD_MS`. */
+  /** The request in flight is slow enough to offer Retry. */
   isSlow: boolean;
   /** The request that `refreshIndex` started is in flight. */
   isRefreshing: boolean;
@@ -33,7 +33,6 @@ export function useLibraryIndex(): LibraryIndex {
   const isFocused = useIsFocused();
   const [refreshedAtMs, setRefreshedAtMs] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const [isSlow, setIsSlow] = useState(false);
 
   const cached = useStoredData([LIBRARY_INDEX_KEY], [], () =>
     services.libraryCacheRepository.getIndex(),
@@ -53,15 +52,7 @@ export function useLibraryIndex(): LibraryIndex {
     if (isFocused) void mutate();
   }, [isFocused, mutate]);
 
-  // SWR's onLoadingSlow does not fire once there is data. A refresh restarts the timer.
-  useEffect(() => {
-    if (!isValidating) return;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_REQUEST_THRESHOLD_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
-  }, [isValidating, refreshedAtMs]);
+  const isSlow = useIsRequestSlow(isValidating, refreshedAtMs);
 
   const refreshIndex = useCallback(() => {
     setRefreshedAtMs(Date.now());

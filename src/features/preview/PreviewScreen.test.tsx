@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import {
   createLibrarySkin,
@@ -21,7 +21,7 @@ jest.mock('../../rendering/SkinViewer', () => {
     SkinViewer: ({ captureRef, ...props }) => <View ref={captureRef} testID="viewer" {...props} />,
   };
 });
-jest.mock('../editor', () => ({ EditorScreen: () => null }));
+jest.mock('../editor/EditorScreen', () => ({ EditorScreen: () => null }));
 
 const FIXTURE = createSkinFixture();
 const KNIGHT = createLibrarySkin('knight', { title: 'Ember Knight' });
@@ -172,7 +172,7 @@ test('a picture becomes the thumbnail of the stored skin, whichever model is sho
 
   await pressControl('button', 'Use as thumbnail');
   expect(await services.thumbnailRepository.getThumbnail(id, checksum)).toMatchObject({
-    isPicture: true,
+    png: new Uint8Array(createSkinPngFixture(1)),
   });
 });
 
@@ -218,6 +218,15 @@ test.each([
 
   await pressControl('button', 'Back');
   expect(screen).toHavePathname(expectedPathname);
+});
+
+test('a slow image request offers Retry after 8 s', async () => {
+  services.librarySource.fetchImage.mockReturnValueOnce(new Promise(() => undefined));
+  renderApp(services, LIBRARY_URL);
+  await act(() => jest.advanceTimersByTimeAsync(8000));
+
+  await pressControl('button', 'Retry');
+  expect(await screen.findByTestId('viewer')).toBeOnTheScreen();
 });
 
 test('a route that identifies no skin opens the Library', async () => {

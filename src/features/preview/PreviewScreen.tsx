@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { SWRResponse } from 'swr';
 
 import { getParentHref, parsePreviewRoute, type PreviewRoute } from './previewRoute';
@@ -14,6 +14,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { BackButton, Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
+import { useIsRequestSlow } from '../../ui/useIsRequestSlow';
 import { describeLibrarySkinError, useLibrarySkin } from '../library';
 import { describeLookupError, usePlayerSkin } from '../player-lookup';
 
@@ -28,22 +29,25 @@ interface PreviewResultProps extends RouteProps {
 
 function PreviewResult({ route, response, describeFailure }: PreviewResultProps): ReactElement {
   const { data, error, isValidating, mutate } = response;
+  const [retriedAtMs, setRetriedAtMs] = useState(0);
+  const isSlow = useIsRequestSlow(isValidating, retriedAtMs);
+
+  function retryRequest(): void {
+    setRetriedAtMs(Date.now());
+    void mutate();
+  }
+
   if (data && !error) return <SkinPreview route={route} skin={data} />;
   return (
     <Screen
       header={<Header title="Preview" leading={<BackButton parentHref={getParentHref(route)} />} />}
     >
-      {error ? (
+      {error && !isSlow ? (
         <EmptyState icon={TriangleAlert} {...describeFailure(error)}>
-          <Button
-            variant="primary"
-            label="Retry"
-            isBusy={isValidating}
-            onPress={() => void mutate()}
-          />
+          <Button variant="primary" label="Retry" isBusy={isValidating} onPress={retryRequest} />
         </EmptyState>
       ) : (
-        <LoadingState />
+        <LoadingState>{isSlow && <Button label="Retry" onPress={retryRequest} />}</LoadingState>
       )}
     </Screen>
   );
