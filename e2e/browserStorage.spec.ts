@@ -30,6 +30,23 @@ test('a reload opens the database while the previous worker is still busy', asyn
   await expect(page.getByText('No skins yet')).toBeVisible();
 });
 
+test('the app starts after a first launch that created only one file', async ({ page }) => {
+  await page.goto('/metadata.json');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const directory = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await directory.getFileHandle('first', { create: true });
+  });
+  await page.goto('/skins');
+  await expect(page.getByText('No skins yet')).toBeVisible();
+});
+
+test('a browser without storage gets an explanation', async ({ page }) => {
+  await page.addInitScript(() => delete Navigator.prototype.storage);
+  await page.goto('/skins');
+  await expect(page.getByText('This browser cannot keep your skins')).toBeVisible();
+});
+
 test('the app asks for persistent storage', async ({ page }) => {
   await page.addInitScript(() => {
     navigator.storage.persist = async () => (window.wasPersistenceRequested = true);

@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteOpenOptions, type SQLiteStatement } from 
 import { Platform } from 'react-native';
 
 import { openInSingleTab } from './browser/openInSingleTab';
+import { prepareOriginStorage } from './browser/prepareOriginStorage';
 import { isQuotaException, openWithQuotaRecovery } from './browser/quotaRecovery';
 import { type DescribingExecutor, transferBlobsAsHex } from './browser/transferBlobsAsHex';
 import type { SqlExecutor, SqlRow } from './database';
@@ -37,7 +38,8 @@ async function openBrowserConnection(): Promise<SqlExecutor> {
   return transferBlobsAsHex(await openConnection({ useNewConnection: true }));
 }
 
-export function openExpoConnection(): Promise<SqlExecutor> {
+export async function openExpoConnection(): Promise<SqlExecutor> {
   if (Platform.OS !== 'web') return openConnection();
+  await prepareOriginStorage();
   return openInSingleTab(() => openWithQuotaRecovery(openBrowserConnection));
 }
