@@ -6,8 +6,9 @@ import { TextDecoder } from 'expo/src/winter/TextDecoder';
 globalThis.global = globalThis;
 globalThis.console = { log: print, warn: print, error: print };
 globalThis.performance = { now: Date.now };
-globalThis.setImmediate = (callback, ...args) =>
-  void Promise.resolve().then(() => callback(...args));
+// The engine's own setImmediate drops the arguments.
+const scheduleTask = globalThis.setImmediate;
+globalThis.setImmediate = (callback, ...args) => scheduleTask(() => callback(...args));
 globalThis.TextDecoder = TextDecoder;
 globalThis.TextEncoder = class {
   encode(text) {
