@@ -1,6 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 import { expectNoSeriousViolation } from './support/accessibility';
+import { waitForAnimationFrames } from './support/canvas';
+import { doubleTap } from './support/doubleTap';
 import { createPngFile, downloadFile } from './support/files';
 import { getButton, getSheetButton } from './support/locators';
 import {
@@ -50,6 +52,8 @@ async function startDrag(locator: Locator, offsetX: number, offsetY: number) {
       y: y + (offsetY * step) / stepCount,
     });
   }
+  // Chromium ignores the tap that follows a fling, so the finger rests before it lifts.
+  await waitForAnimationFrames(locator.page(), 8);
   return touchDriver;
 }
 
@@ -62,6 +66,7 @@ test('entries dragged to C, A, B are exported in that order with their geometry'
 
   await (await startDrag(page.getByRole('img', { name: 'Drag to move A' }), 0, 130)).cancelTouch();
   await expect(page.getByTestId('lifted-row')).toBeHidden();
+  // The import report covers the last handle.
   await expect(page.getByTestId('snackbar')).toBeHidden();
   await expectEntryNames(page, ['A', 'B', 'C']);
   await (await startDrag(page.getByRole('img', { name: 'Drag to move C' }), 0, -280)).endTouch();
@@ -123,17 +128,8 @@ test('after a reload, the next export has the same text and UUIDs and a higher v
 
 test('a double tap exports once', async ({ page }) => {
   await createPack(page, FILES.slice(0, 1));
-  const point = await getCenter(getButton(page, 'Export .mcpack'));
-  const { startTouch, endTouch } = await createTouchDriver(page);
 
-  // The events are sent together, so that a busy machine does not separate the taps.
-  await Promise.all([
-    page.waitForEvent('download'),
-    startTouch(point),
-    endTouch(),
-    startTouch(point),
-    endTouch(),
-  ]);
+  await Promise.all([page.waitForEvent('download'), doubleTap(getButton(page, 'Export .mcpack'))]);
 
   expect((await exportPack(page)).manifest.header.version).toEqual([1, 0, 1]);
 });
@@ -202,7 +198,7 @@ test('a pack of 200 entries scrolls during a drag and to its first error', async
   const touchDriver = await startDrag(
     page.getByRole('img', { name: 'Drag to move Guard 0' }),
     0,
-    270,
+    350,
   );
   await expect(
     page.getByRole('textbox', { name: /^Name of skin ([3-9]\d|\d{3})$/ }).first(),

@@ -24,9 +24,9 @@ export function DragHandle({ index, label }: { index: number; label: string }): 
         .runOnJS(true)
         // Activates before the list's scrolling and the row's swipe can.
         .minDistance(0)
-        .onStart(({ absoluteY }) => callbacks?.startDrag(index, absoluteY))
+        .onBegin(({ absoluteY }) => callbacks?.startDrag(index, absoluteY))
         .onUpdate(({ absoluteY }) => callbacks?.moveDrag(absoluteY))
-        .onEnd((_event, isDropped) => callbacks?.endDrag(isDropped)),
+        .onFinalize((_event, isDropped) => callbacks?.endDrag(isDropped)),
     [callbacks, index],
   );
   return (

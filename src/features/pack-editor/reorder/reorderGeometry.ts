@@ -1,7 +1,7 @@
 import { clamp } from '../../../core/clamp';
 
 /** The height of the areas at the top and bottom of the list in which a drag scrolls it. */
-const EDGE_ZONE_DP = 72;
+const EDGE_ZONE_DP = 96;
 const MAX_SCROLL_SPEED_DP_PER_MS = 1.6;
 
 export interface RowLayout {
