@@ -29,7 +29,7 @@ test('a thumbnail is deleted with its skin or pack, and a late rendering is not 
   const { connection, skinRepository, packRepository, thumbnailRepository } =
     await openTestStorage();
   const [skin] = await createStoredSkins({ skinRepository }, ['Fox']);
-  const packId = await packRepository.createPack('Animals', [{ skinId: skin.id }]);
+  const packId = await packRepository.createPack([{ skinId: skin.id }]);
   const [entry] = (await packRepository.getPackOutline(packId)).entries;
   async function saveAndListRecordIds() {
     for (const { id, checksum } of [skin, entry])
