@@ -10,19 +10,21 @@ import { PartZoomBar } from './editor/PartZoomBar';
 import { GlSurface } from './gl/GlSurface';
 import { getEditorSubject } from '../core/camera/framing';
 import type { PaintTarget } from '../core/editor/paintTarget';
-import { MIN_TARGET_SIZE, SPACING, useTheme } from '../ui/theme';
+import { SPACING, useTheme } from '../ui/theme';
 
 interface EditorCanvasProps extends DisplayOptions {
   paintTarget: PaintTarget;
-  /** Extents, in dp, that controls or a panel cover. The camera frames the rest. */
+  /** Heights, in dp, that controls or a panel cover. The camera frames the rest. */
   topInset: number;
   bottomInset: number;
-  leftInset?: number;
   /** A two-finger tap. */
   onUndoGesture: () => void;
   /** A three-finger tap. */
   onRedoGesture: () => void;
 }
+
+/** Space at the lower left for the screen's body part control. */
+const PART_CONTROL_WIDTHS_DP = { buttonOnly: 60, withShowAll: 164 };
 
 /**
  * The paint surface, with its view controls at the lower right. It fills its parent. A new
@@ -38,7 +40,6 @@ export function EditorCanvas({
   hiddenParts,
   topInset: top,
   bottomInset: bottom,
-  leftInset: left = 0,
   onUndoGesture,
   onRedoGesture,
 }: EditorCanvasProps): ReactElement {
@@ -77,7 +78,7 @@ export function EditorCanvas({
       hiddenParts,
     });
   }, [controller, model, mode, layer, isOuterVisible, isGridVisible, hiddenParts]);
-  useEffect(() => controller.setInsets({ top, bottom, left }), [controller, top, bottom, left]);
+  useEffect(() => controller.setInsets({ top, bottom }), [controller, top, bottom]);
   useEffect(() => {
     cameras.frameSubject('3d', getEditorSubject('3d', model, 'outer', isolatedPart));
   }, [cameras, model, isolatedPart]);
@@ -85,6 +86,7 @@ export function EditorCanvas({
     cameras.frameSubject('2d', getEditorSubject('2d', model, zoomedLayer, zoomRequest.bodyPart));
   }, [cameras, model, zoomedLayer, zoomRequest]);
 
+  const paddingLeft = PART_CONTROL_WIDTHS_DP[hiddenParts.length > 0 ? 'withShowAll' : 'buttonOnly'];
   return (
     <GlSurface
       testID="editor-canvas"
@@ -93,7 +95,7 @@ export function EditorCanvas({
       machine={controller.machine}
     >
       {mode === '2d' && <PartLabels cameras={cameras} model={model} layer={layer} />}
-      <View testID="editor-viewport" style={[styles.viewport, { top, bottom, left }]}>
+      <View testID="editor-viewport" style={[styles.viewport, { top, bottom, paddingLeft }]}>
         {mode === '3d' ? (
           <OrbitGizmo cameras={cameras} />
         ) : (
@@ -115,8 +117,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     padding: SPACING.sm,
-    // The lower left corner belongs to the screen's own control.
-    paddingLeft: MIN_TARGET_SIZE + 2 * SPACING.sm,
     pointerEvents: 'box-none',
   },
 });

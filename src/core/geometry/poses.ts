@@ -46,7 +46,7 @@ export const POSES: Record<PoseId, Pose> = {
   },
   run: { getJointAngles: () => ({ ...getStrideAngles(1.05), head: [0.1, 0, 0] }) },
   sit: {
-    verticalOffset: -4,
+    verticalOffset: -3,
     getJointAngles: () => ({
       rightArm: [-0.6, 0, -0.06],
       leftArm: [-0.6, 0, 0.06],

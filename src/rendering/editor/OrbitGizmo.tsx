@@ -16,14 +16,13 @@ const DRAG_SLOP_DP = 4;
 /** The corner leaves the thumb less room than the background does. */
 const DRAG_GAIN = 1.5;
 
-const VIEW_CHOICES: { label: string; side: FaceSide | null }[] = [
+const SIDE_CHOICES: { label: string; side: FaceSide }[] = [
   { label: 'Front', side: 'front' },
   { label: 'Back', side: 'back' },
   { label: 'Left', side: 'left' },
   { label: 'Right', side: 'right' },
   { label: 'Top', side: 'top' },
   { label: 'Bottom', side: 'bottom' },
-  { label: 'Reset', side: null },
 ];
 
 /** A drag orbits the model. A tap lists the sides in a column that leaves the model visible. */
@@ -53,46 +52,50 @@ export function OrbitGizmo({ cameras }: { cameras: EditorCameras }): ReactElemen
     setIsMenuOpen(false);
   }
 
+  function renderChoice(label: string, side: FaceSide | null): ReactElement {
+    return (
+      <Touchable
+        key={label}
+        aria-label={`${label} view`}
+        style={side ? styles.choice : styles.tile}
+        onPress={() => selectView(side)}
+      >
+        <Text variant="smallLabel" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
   return (
     <>
       {isMenuOpen && (
-        <ScrollView style={styles.menu}>
-          {VIEW_CHOICES.map(({ label, side }) => (
-            <Touchable
-              key={label}
-              aria-label={`${label} view`}
-              style={styles.choice}
-              onPress={() => selectView(side)}
-            >
-              <Text
-                variant="smallLabel"
-                color={side ? 'text' : 'accentText'}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          ))}
+        <ScrollView persistentScrollbar style={styles.menu}>
+          {SIDE_CHOICES.map(({ label, side }) => renderChoice(label, side))}
         </ScrollView>
       )}
-      <GestureDetector gesture={dragGesture}>
-        <View collapsable={false}>
-          <Touchable
-            aria-label="Turn view"
-            aria-expanded={isMenuOpen}
-            style={styles.gizmo}
-            onPress={() => !wasDragged.get() && setIsMenuOpen(!isMenuOpen)}
-          >
-            <GizmoCube cameras={cameras} />
-          </Touchable>
-        </View>
-      </GestureDetector>
+      <View style={styles.row}>
+        {isMenuOpen && renderChoice('Reset', null)}
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <Touchable
+              aria-label="Turn view"
+              aria-expanded={isMenuOpen}
+              style={styles.tile}
+              onPress={() => !wasDragged.get() && setIsMenuOpen(!isMenuOpen)}
+            >
+              <GizmoCube cameras={cameras} />
+            </Touchable>
+          </View>
+        </GestureDetector>
+      </View>
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  gizmo: {
+  row: { flexDirection: 'row', gap: SPACING.xs, pointerEvents: 'box-none' },
+  tile: {
     width: GIZMO_SIZE_DP,
     height: GIZMO_SIZE_DP,
     alignItems: 'center',

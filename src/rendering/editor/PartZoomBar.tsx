@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
+import { listVisibleParts } from './displayOptions';
 import { getPartBox } from '../../core/geometry/modelGeometry';
 import { BODY_PARTS, type BodyPart } from '../../core/skin/types';
 import { Icon } from '../../ui/Icon';
@@ -57,7 +58,7 @@ export function PartZoomBar({ zoomedPart, hiddenParts, onZoom }: PartZoomBarProp
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
     >
-      {[null, ...BODY_PARTS].map((bodyPart) => {
+      {[null, ...listVisibleParts(hiddenParts)].map((bodyPart) => {
         const isSelected = bodyPart === zoomedPart;
         const color = isSelected ? 'onSelected' : 'text';
         const name = bodyPart ? BODY_PART_LABELS[bodyPart].toLowerCase() : 'whole skin';
@@ -67,7 +68,6 @@ export function PartZoomBar({ zoomedPart, hiddenParts, onZoom }: PartZoomBarProp
             role="radio"
             aria-label={`Zoom to ${name}`}
             aria-checked={isSelected}
-            disabled={bodyPart !== null && hiddenParts.includes(bodyPart)}
             style={[styles.button, isSelected && styles.selected]}
             onPress={() => onZoom(bodyPart)}
           >

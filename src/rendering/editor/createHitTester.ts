@@ -1,6 +1,6 @@
 import { Box3, type Camera, Raycaster, Vector2, Vector3 } from 'three';
 
-import type { DisplayOptions } from './displayOptions';
+import { type DisplayOptions, listVisibleParts } from './displayOptions';
 import { clamp } from '../../core/clamp';
 import type { PixelHit } from '../../core/editor/paintTarget';
 import {
@@ -11,7 +11,7 @@ import {
 } from '../../core/geometry/modelGeometry';
 import { type Point, type Size, type Vector } from '../../core/geometry/vectors';
 import { getPixelIndex } from '../../core/skin/pixels';
-import { BODY_PARTS, FACE_SIDES } from '../../core/skin/types';
+import { FACE_SIDES } from '../../core/skin/types';
 import { type Face, getFace } from '../../core/skin/uvLayout';
 
 export type CameraHitTester = (point: Point, camera: Camera, size: Size) => PixelHit | null;
@@ -57,7 +57,7 @@ export function createHitTester({
   layer,
   hiddenParts,
 }: Pick<DisplayOptions, 'mode' | 'model' | 'layer' | 'hiddenParts'>): CameraHitTester {
-  const colliders = BODY_PARTS.filter((part) => !hiddenParts.includes(part)).flatMap((bodyPart) => {
+  const colliders = listVisibleParts(hiddenParts).flatMap((bodyPart) => {
     const sides = FACE_SIDES.map((side) => {
       const face = getFace(model, layer, bodyPart, side);
       return { face, quad: getFaceQuad(face, model, mode) };

@@ -12,7 +12,11 @@ export interface DisplayOptions {
   hiddenParts: readonly BodyPart[];
 }
 
+export function listVisibleParts(hiddenParts: readonly BodyPart[]): BodyPart[] {
+  return BODY_PARTS.filter((bodyPart) => !hiddenParts.includes(bodyPart));
+}
+
 export function getIsolatedPart(hiddenParts: readonly BodyPart[]): BodyPart | null {
-  const visibleParts = BODY_PARTS.filter((bodyPart) => !hiddenParts.includes(bodyPart));
+  const visibleParts = listVisibleParts(hiddenParts);
   return visibleParts.length === 1 ? visibleParts[0] : null;
 }

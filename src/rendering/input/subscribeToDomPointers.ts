@@ -60,6 +60,11 @@ export function subscribeToDomPointers(element: HTMLElement, machine: GestureMac
   element.addEventListener('pointerleave', () => machine.hoverPointer(null), { signal });
   element.addEventListener('wheel', handleWheel, { signal, passive: false });
   element.addEventListener('contextmenu', (event) => event.preventDefault(), { signal });
+  // Chromium otherwise treats a quick stroke as a fling, and consumes the next tap to stop it.
+  element.addEventListener('touchstart', (event) => event.cancelable && event.preventDefault(), {
+    signal,
+    passive: false,
+  });
   element.style.touchAction = 'none';
   return () => controller.abort();
 }
