@@ -1,5 +1,3 @@
-import { Buffer } from 'buffer';
-
 import { InvalidPackError } from './InvalidPackError';
 import { SKIN_LIST_PATH } from './packFormat';
 import { assertWithinLimit } from '../limits';
@@ -18,6 +16,7 @@ export interface PackArchive {
   hasOtherPacks: boolean;
   /** Ignores letter case and the kind of slash. Returns null for a missing file. */
   readFile(path: string): Promise<Uint8Array | null>;
+  /** Decodes UTF-8 and drops a BOM. */
   readText(path: string): Promise<string | null>;
 }
 
@@ -29,14 +28,6 @@ function normalizePath(path: string): string {
 
 function isMacMetadata(path: string): boolean {
   return /(^|[\\/])(__MACOSX[\\/]|\._)/i.test(path);
-}
-
-/** Decodes UTF-8, or the UTF-16 that Windows Notepad calls "Unicode", and drops a BOM. */
-function decodeText(bytes: Uint8Array): string {
-  const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf16le' : 'utf8';
-  return Buffer.from(bytes)
-    .toString(encoding)
-    .replace(/^\uFEFF/, '');
 }
 
 /** Opens the outermost skin pack. Rejects with `INVALID_PACK`, `INVALID_ZIP` or `LIMIT_EXCEEDED`. */
@@ -77,7 +68,7 @@ export async function openPackArchive(bytes: Uint8Array): Promise<PackArchive> {
     readFile,
     async readText(path) {
       const fileBytes = await readFile(path);
-      return fileBytes && decodeText(fileBytes);
+      return fileBytes && new TextDecoder().decode(fileBytes);
     },
   };
 }

@@ -32,7 +32,7 @@ interface PackEditorProps {
 
 export function PackEditor({ storedPack, onMoveEntry }: PackEditorProps): ReactElement {
   const draft = usePackDraft(storedPack);
-  const { pack, saveState, changeText, flushChanges } = draft;
+  const { pack, saveState, changeText, retrySave } = draft;
   const { status, runTask } = useTask();
   const actions = useEntryActions(pack.id, runTask);
   const { addActions, openAddMenu, addOverlays } = useAddEntries(pack);
@@ -85,7 +85,7 @@ export function PackEditor({ storedPack, onMoveEntry }: PackEditorProps): ReactE
       <SaveFailureNotice
         saveState={saveState}
         leaveMessage="The text that you typed last will be lost."
-        onRetry={flushChanges}
+        onRetry={retrySave}
       />
       <View ref={viewportRef} onLayout={scrollToFocusedInput} style={styles.viewport}>
         <ReorderableList

@@ -1,59 +1,41 @@
 import type { PackTextChanges } from '../../core/pack/types';
-import type { SaveState } from '../save-status';
+import { type Autosaver, createAutosaver } from '../save-status';
 
 interface TextSaver {
-  /** Starts a write at once. Changes that arrive during a write share the next one. */
+  autosaver: Autosaver;
   queueChanges(changes: PackTextChanges): void;
-  /** Retries after a failure. Resolves to whether every change queued so far is stored. */
-  flushChanges(): Promise<boolean>;
+  /** Resolves once every change queued so far is stored, and rejects if the write fails. */
+  saveChanges(): Promise<void>;
 }
 
 export function mergeTextChanges(
   earlier: PackTextChanges | null,
-  later: PackTextChanges | null,
+  later: PackTextChanges,
 ): PackTextChanges {
   return {
-    fields: { ...earlier?.fields, ...later?.fields },
-    entryNames: { ...earlier?.entryNames, ...later?.entryNames },
+    fields: { ...earlier?.fields, ...later.fields },
+    entryNames: { ...earlier?.entryNames, ...later.entryNames },
   };
 }
 
-export function createTextSaver(
-  saveText: (changes: PackTextChanges) => Promise<void>,
-  onStateChange: (state: SaveState) => void,
-): TextSaver {
-  let pendingChanges: PackTextChanges | null = null;
-  let hasFailed = false;
-  let queueTail = Promise.resolve(true);
+export function createTextSaver(saveText: (changes: PackTextChanges) => Promise<void>): TextSaver {
+  let unsavedChanges: PackTextChanges | null = null;
 
-  async function savePendingChanges(): Promise<boolean> {
-    const changes = pendingChanges;
-    if (!changes) return true;
-    pendingChanges = null;
-    try {
-      await saveText(changes);
-      hasFailed = false;
-      if (!pendingChanges) onStateChange({ status: 'saved' });
-    } catch (error) {
-      hasFailed = true;
-      pendingChanges = mergeTextChanges(changes, pendingChanges);
-      onStateChange({ status: 'failed', error });
-    }
-    return !hasFailed;
+  async function writeChanges(): Promise<void> {
+    const changes = unsavedChanges;
+    if (!changes) return;
+    await saveText(changes);
+    if (unsavedChanges === changes) unsavedChanges = null;
   }
 
-  function flushChanges(): Promise<boolean> {
-    queueTail = queueTail.then(savePendingChanges);
-    return queueTail;
-  }
-
+  const autosaver = createAutosaver(writeChanges);
   return {
+    autosaver,
     queueChanges(changes) {
-      pendingChanges = mergeTextChanges(pendingChanges, changes);
-      // A failure stays visible until a write succeeds.
-      if (!hasFailed) onStateChange({ status: 'saving' });
-      void flushChanges();
+      unsavedChanges = mergeTextChanges(unsavedChanges, changes);
+      autosaver.markChanged();
     },
-    flushChanges,
+    // The flush clears a failed state that this write has resolved.
+    saveChanges: () => writeChanges().then(autosaver.flushChanges),
   };
 }

@@ -1,44 +1,41 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { createTextSaver, mergeTextChanges } from './createTextSaver';
 import type { PackOutline, PackTextChanges } from '../../core/pack/types';
 import { useServices } from '../../services/useServices';
 import type { SaveState } from '../save-status';
 
-const RETRY_INTERVAL_MS = 10_000;
-
 export interface PackDraft {
   /** The stored pack with the typed text applied, whether or not that text is stored yet. */
   pack: PackOutline;
   saveState: SaveState;
   changeText: (changes: PackTextChanges) => void;
-  /** Resolves to whether all typed text is stored. */
-  flushChanges: () => Promise<boolean>;
+  /** Resolves once all typed text is stored, and rejects if the write fails. */
+  saveChanges: () => Promise<void>;
+  retrySave: () => void;
 }
 
 /** Saves text as it is typed. `storedPack.id` must not change. */
 export function usePackDraft(storedPack: PackOutline): PackDraft {
   const { packRepository, appLifecycle } = useServices();
   const [typedText, setTypedText] = useState<PackTextChanges>({});
-  const [saveState, setSaveState] = useState<SaveState>({ status: 'saved' });
-  const [{ queueChanges, flushChanges }] = useState(() =>
-    createTextSaver((changes) => packRepository.saveText(storedPack.id, changes), setSaveState),
+  const [{ autosaver, queueChanges, saveChanges }] = useState(() =>
+    createTextSaver((changes) => packRepository.saveText(storedPack.id, changes)),
   );
+  const saveState = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
 
-  useEffect(() => appLifecycle.subscribe(flushChanges), [appLifecycle, flushChanges]);
-
-  useEffect(() => {
-    if (saveState.status !== 'failed') return;
-    const timer = setTimeout(flushChanges, RETRY_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [saveState, flushChanges]);
+  useEffect(() => appLifecycle.subscribe(autosaver.flushChanges), [appLifecycle, autosaver]);
+  // A retry after the user has left could overwrite text typed on a later visit.
+  useEffect(() => autosaver.cancelRetry, [autosaver]);
 
   // A screen that covers this one can edit the same pack, so stored text takes over on blur.
   useFocusEffect(
     useCallback(
-      () => () => void flushChanges().then((isSaved) => isSaved && setTypedText({})),
-      [flushChanges],
+      () => () => {
+        if (autosaver.getState().status === 'saved') setTypedText({});
+      },
+      [autosaver],
     ),
   );
 
@@ -62,5 +59,5 @@ export function usePackDraft(storedPack: PackOutline): PackDraft {
     [queueChanges],
   );
 
-  return { pack, saveState, changeText, flushChanges };
+  return { pack, saveState, changeText, saveChanges, retrySave: autosaver.flushChanges };
 }

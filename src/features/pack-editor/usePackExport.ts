@@ -8,7 +8,6 @@ import type { PackVersion } from '../../core/pack/types';
 import { type PackErrors, validatePack } from '../../core/pack/validatePack';
 import type { OutputFile } from '../../platform/types';
 import { useServices } from '../../services/useServices';
-import { useSnackbar } from '../../ui/Snackbar';
 import { type TaskStatus, useTask } from '../../ui/useTask';
 import { getPackTitle } from '../packs';
 
@@ -30,11 +29,10 @@ interface PackExport {
 }
 
 export function usePackExport(
-  { pack, saveState, flushChanges }: PackDraft,
+  { pack, saveState, saveChanges }: PackDraft,
   onInvalid: (errors: PackErrors) => void,
 ): PackExport {
   const { packRepository, fileExporter } = useServices();
-  const showSnackbar = useSnackbar();
   const { status, runTask } = useTask();
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [result, setResult] = useState<ExportResult | null>(null);
@@ -47,10 +45,7 @@ export function usePackExport(
   const exportPack = (): Promise<void> =>
     runTask('Building the pack', async (onProgress) => {
       Keyboard.dismiss();
-      if (!(await flushChanges())) {
-        showSnackbar({ title: 'Not exported', detail: 'Your changes must be saved first.' });
-        return;
-      }
+      await saveChanges();
       // Read before the content, so that an edit in between makes the result stale.
       const { revision } = await packRepository.getPackOutline(pack.id);
       const storedPack = await packRepository.getPack(pack.id);
