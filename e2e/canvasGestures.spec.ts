@@ -1,4 +1,5 @@
 import { getPixelPoint, readScreenColors, tapPixel, tapWithFingers } from './support/canvas';
+import { getRadio, getSwitch } from './support/editor';
 import { openFixtureEditor } from './support/fixtureEditor';
 import { waitUntilGlIdle } from './support/glInstrumentation';
 import { getButton } from './support/locators';
@@ -110,8 +111,8 @@ test('the gizmo orbits and turns to a side, and one tap zooms the 2D view to a p
   await gizmo.tap();
   await getButton(page, 'Back view').tap();
   await tapPixel(page, { mode: '3d', x: 25, y: 9, side: 'back' });
-  await page.getByRole('radio', { name: '2D', exact: true }).tap();
-  await page.getByRole('radio', { name: 'Zoom to left leg' }).tap();
+  await getRadio(page, '2D').tap();
+  await getRadio(page, 'Zoom to left leg').tap();
   await tapPixel(page, { mode: '2d', x: 21, y: 60, isolatedPart: 'leftLeg' });
 
   expect(await listChangedPixels()).toEqual([
@@ -127,7 +128,7 @@ test.describe('with a mouse', () => {
     page,
   }) => {
     const { listChangedPixels } = await openFixtureEditor(page);
-    await page.getByRole('switch', { name: 'Symmetry' }).click();
+    await getSwitch(page, 'Symmetry').click();
     const [point, mirrorPoint] = await getModelPoints(page, [
       [9, 10],
       [14, 10],

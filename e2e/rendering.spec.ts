@@ -1,4 +1,5 @@
 import { getPixelPoint, readScreenColors, tapPixel } from './support/canvas';
+import { getRadio, getSwitch, waitUntilSaved } from './support/editor';
 import { openFixtureEditor } from './support/fixtureEditor';
 import { countRenderedFrames, getGlStatistics, waitUntilGlIdle } from './support/glInstrumentation';
 import { getButton, getSheetButton } from './support/locators';
@@ -32,18 +33,18 @@ test('the editor renders on demand, without React or a blocking call in a stroke
   await openFixtureEditor(page);
   const initial = await getGlStatistics(page);
   const touch = await createTouchDriver(page);
-  await page.getByRole('radio', { name: 'Outer' }).tap();
-  await page.getByRole('switch', { name: 'Pixel grid' }).tap();
+  await getRadio(page, 'Outer').tap();
+  await getSwitch(page, 'Pixel grid').tap();
 
   for (const [mode, y] of [
     ['3d', 10],
     ['2d', 12],
   ] as const) {
-    await page.getByRole('radio', { name: mode.toUpperCase(), exact: true }).tap();
+    await getRadio(page, mode.toUpperCase()).tap();
     const [start, ...points] = await Promise.all(
       [40, 42, 44, 46].map((x) => getPixelPoint(page, { mode, x, y })),
     );
-    await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+    await waitUntilSaved(page);
     await waitUntilGlIdle(page);
     const commitCount = await getCommitCount();
     const { textureUploadCount } = await getGlStatistics(page);
@@ -96,15 +97,15 @@ test('a restored GL context and a resize lose no edit', async ({ page }) => {
   expect(await listChangedPixels()).toEqual([10, 12, 14].map((x) => [x, 10]));
 });
 
-test('the preview renders only while it animates or coasts', async ({ page }) => {
+test('the preview renders only while it animates or moves', async ({ page }) => {
   await openPreview(page);
-  await page.getByRole('radio', { name: 'Stand' }).tap();
+  await getRadio(page, 'Stand').tap();
   await waitUntilGlIdle(page);
   const { blockingCallCount } = await getGlStatistics(page);
 
-  await page.getByRole('radio', { name: 'Walk' }).tap();
+  await getRadio(page, 'Walk').tap();
   await expect.poll(() => countRenderedFrames(page)).toBeGreaterThan(5);
-  await page.getByRole('radio', { name: 'Sit' }).tap();
+  await getRadio(page, 'Sit').tap();
   await waitUntilGlIdle(page);
 
   const { frameCount } = await getGlStatistics(page);
@@ -119,8 +120,8 @@ test('the preview renders only while it animates or coasts', async ({ page }) =>
 test('reduced motion turns an animation into a still pose', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openPreview(page);
-  await page.getByRole('radio', { name: 'Wave' }).tap();
-  await expect(page.getByRole('radio', { name: 'Wave' })).toBeChecked();
+  await getRadio(page, 'Wave').tap();
+  await expect(getRadio(page, 'Wave')).toBeChecked();
   await waitUntilGlIdle(page);
 });
 

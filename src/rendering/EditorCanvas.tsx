@@ -113,6 +113,7 @@ export function EditorCanvas({
 const styles = StyleSheet.create({
   viewport: {
     position: 'absolute',
+    left: 0,
     right: 0,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
