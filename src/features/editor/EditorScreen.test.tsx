@@ -83,14 +83,19 @@ describe('with a full database', () => {
     expect(screen.queryByText('Not enough space')).toBeNull();
   });
 
-  test('leaving asks first', async () => {
+  test('leaving asks first, and the edit is still saved once there is room', async () => {
     await findAndPressControl('button', 'Back');
     await findAndPressControl('button', 'Keep editing');
     expect(screen).toHavePathname(`/skins/${skinId}`);
 
     await findAndPressControl('button', 'Back');
     await findAndPressControl('button', 'Leave');
-    await waitFor(() => expect(screen).toHavePathname('/skins'));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen).toHavePathname('/skins');
+
+    await services.connection.execute('PRAGMA max_page_count = 100000');
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    expect(await countStoredChanges()).toBe(HEAD_PIXEL_COUNT);
   });
 
   test('a render error does not lose the unsaved edit', async () => {
