@@ -1,5 +1,5 @@
+import { type Autosaver, createAutosaver } from '../../core/createAutosaver';
 import type { PackTextChanges } from '../../core/pack/types';
-import { type Autosaver, createAutosaver } from '../save-status';
 
 interface TextSaver {
   autosaver: Autosaver;

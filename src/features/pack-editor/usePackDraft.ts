@@ -2,9 +2,9 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { createTextSaver, mergeTextChanges } from './createTextSaver';
+import type { SaveState } from '../../core/createAutosaver';
 import type { PackOutline, PackTextChanges } from '../../core/pack/types';
 import { useServices } from '../../services/useServices';
-import type { SaveState } from '../save-status';
 
 export interface PackDraft {
   /** The stored pack with the typed text applied, whether or not that text is stored yet. */

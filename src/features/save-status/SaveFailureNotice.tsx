@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
 
-import type { SaveState } from './SaveStatus';
+import type { SaveState } from '../../core/createAutosaver';
 import { Banner } from '../../ui/Banner';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { describeError } from '../../ui/describeError';

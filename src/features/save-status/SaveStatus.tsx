@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { SaveState } from '../../core/createAutosaver';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
-
-export type SaveState = { status: 'saved' | 'saving' } | { status: 'failed'; error: unknown };
 
 const STATUS_LABELS: Record<SaveState['status'], string> = {
   saved: 'Saved',

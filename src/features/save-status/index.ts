@@ -1,3 +1,3 @@
-export { type Autosaver, createAutosaver } from './createAutosaver';
+export type { SaveState } from '../../core/createAutosaver';
 export { SaveFailureNotice } from './SaveFailureNotice';
-export { type SaveState, SaveStatus } from './SaveStatus';
+export { SaveStatus } from './SaveStatus';

@@ -1,6 +1,6 @@
-import type { SaveState } from './SaveStatus';
-
 const RETRY_INTERVAL_MS = 10_000;
+
+export type SaveState = { status: 'saved' | 'saving' } | { status: 'failed'; error: unknown };
 
 export interface Autosaver {
   /** `failed` lasts until a write succeeds, so it also covers the retries. */
