@@ -1,5 +1,4 @@
 import { EditorDriver } from '../../test/EditorDriver';
-import { createSkinFixture } from '../../test/skinFixtures';
 import { createStoredSkins } from '../../test/storedSkins';
 import { openTestStorage } from '../../test/testStorage';
 
