@@ -12,12 +12,9 @@ const EXECUTABLE_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermes.exe',
 };
 
-async function bundleForHermes(entryPath: string): Promise<string> {
+async function bundleForHermes(entryCode: string): Promise<string> {
   const { outputFiles } = await build({
-    stdin: {
-      contents: `import './hermesGlobals'; import ${JSON.stringify(path.resolve(entryPath))};`,
-      resolveDir: __dirname,
-    },
+    stdin: { contents: entryCode, resolveDir: __dirname },
     bundle: true,
     write: false,
     platform: 'browser',
@@ -44,21 +41,33 @@ async function bundleForHermes(entryPath: string): Promise<string> {
 }
 
 /**
- * Bundles a TypeScript entry and runs it on hermes-engine-cli, with Expo's `TextDecoder`. Returns
- * what the entry wrote with `console.log`.
+ * Calls an exported async function on hermes-engine-cli, with Expo's `TextDecoder`. `input` and the
+ * result pass as JSON.
  */
-export async function runOnHermes(entryPath: string): Promise<string> {
+export async function runOnHermes<Result>(
+  modulePath: string,
+  functionName: string,
+  input?: unknown,
+): Promise<Result> {
+  const entryCode = `
+    import './hermesGlobals';
+    import { ${functionName} } from ${JSON.stringify(modulePath)};
+    ${functionName}(${JSON.stringify(input)})
+      .then((result) => ({ result }), (error) => ({ errorText: String(error?.stack ?? error) }))
+      .then((outcome) => console.log(JSON.stringify(outcome)));`;
   const directory = await mkdtemp(path.join(tmpdir(), 'hermes-'));
   try {
     const bundlePath = path.join(directory, 'bundle.js');
-    await writeFile(bundlePath, await bundleForHermes(entryPath));
+    await writeFile(bundlePath, await bundleForHermes(entryCode));
     const packageDirectory = path.dirname(require.resolve('hermes-engine-cli/package.json'));
     const executablePath = path.join(
       packageDirectory,
       EXECUTABLE_PATHS[process.platform] ?? 'linux64-bin/hermes',
     );
     const { stdout } = await promisify(execFile)(executablePath, ['-O', '-w', bundlePath]);
-    return stdout;
+    const { result, errorText } = JSON.parse(stdout.slice(stdout.trimEnd().lastIndexOf('\n') + 1));
+    if (errorText) throw new Error(`${functionName} failed on Hermes: ${errorText}`);
+    return result;
   } finally {
     await rm(directory, { recursive: true });
   }

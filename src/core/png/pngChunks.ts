@@ -1,7 +1,8 @@
 import { CodedError } from '../CodedError';
 
+export const PNG_SIGNATURE = [137, 80, 78, 71, 13, 10, 26, 10];
 /** The signature, then the length and type of the IHDR chunk, which is always first. */
-const FILE_PREFIX = [137, 80, 78, 71, 13, 10, 26, 10, 0, 0, 0, 13, 73, 72, 68, 82];
+const FILE_PREFIX = [...PNG_SIGNATURE, 0, 0, 0, 13, 73, 72, 68, 82];
 const HEADER_END_OFFSET = 33;
 /** The length, type and CRC fields. */
 const CHUNK_OVERHEAD_BYTES = 12;

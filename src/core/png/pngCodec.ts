@@ -3,6 +3,7 @@ import { Buffer } from 'buffer';
 // The browser entry also runs on Hermes. The Node entry sometimes accepts missing rows.
 import { PNG } from 'pngjs/browser';
 
+import { encodeScanlines } from './encodeScanlines';
 import { type ImageSize, InvalidPngError, readPngDimensions, scanPngChunks } from './pngChunks';
 
 const MAX_PIXEL_COUNT = 2048 * 2048;
@@ -51,8 +52,11 @@ export function decodePng(bytes: Uint8Array): RgbaImage {
 
 /** Encodes 8-bit RGBA. Row filters are off: they are slow and do not shrink pixel art. */
 export function encodePng({ width, height, pixels }: RgbaImage): Uint8Array {
-  const image = { width, height, data: wrapInBuffer(pixels) } as PNG;
-  return new Uint8Array(
-    PNG.sync.write(image, { filterType: 0, deflateLevel: 1, deflateStrategy: 0 }),
-  );
+  const rowByteLength = width * 4;
+  const scanlines = new Uint8Array((rowByteLength + 1) * height);
+  for (let y = 0; y < height; y++) {
+    const row = pixels.subarray(y * rowByteLength, (y + 1) * rowByteLength);
+    scanlines.set(row, y * (rowByteLength + 1) + 1);
+  }
+  return encodeScanlines({ width, height, scanlines });
 }

@@ -1,7 +1,8 @@
 import { drawParallelogram } from './drawParallelogram';
-import { createIndexedImage, encodeIndexedPng } from './indexedImage';
+import { createIndexedImage } from './indexedImage';
 import { type ProjectedFace, projectFaces, THUMBNAIL_SIZE } from './projectFaces';
 import { quantizeColors } from './quantizeColors';
+import { encodeScanlines } from '../png/encodeScanlines';
 import { getPixelColor, TRANSPARENT } from '../skin/pixels';
 import type { Color, FaceSide, SkinModel, SkinTexture } from '../skin/types';
 
@@ -64,5 +65,5 @@ export function renderThumbnailPng({ pixels, model }: SkinTexture): Uint8Array {
     drawParallelogram(image, projectedFace, paletteIndices.subarray(startIndex, endIndex));
     startIndex = endIndex;
   }
-  return encodeIndexedPng(image, palette);
+  return encodeScanlines(image, palette);
 }

@@ -4,6 +4,7 @@ const FINAL_FIXED_BLOCK_HEADER = 0b011;
 const END_OF_BLOCK_SYMBOL = 256;
 const MIN_MATCH_LENGTH = 3;
 const MAX_MATCH_LENGTH = 258;
+const MAX_MATCH_DISTANCE = 32768;
 const ADLER_MODULUS = 65521;
 
 /** `bits` is in stream order: least significant bit first. */
@@ -64,15 +65,20 @@ function computeAdler32(bytes: Uint8Array): number {
 }
 
 /**
- * Returns a zlib stream whose only matches repeat the previous byte or the row `stride` bytes
- * earlier. That suits flat-shaded images, and avoids the per-byte hashing that makes a general
+ * Returns a zlib stream whose only matches repeat the previous pixel or the row `stride` bytes
+ * earlier. That suits pixel art, and avoids the per-byte hashing that makes a general
  * compressor too slow on Hermes.
  */
-export function compressScanlines(scanlines: Uint8Array, stride: number): Uint8Array {
+export function compressScanlines(
+  scanlines: Uint8Array,
+  stride: number,
+  bytesPerPixel: number,
+): Uint8Array {
   const inputLength = scanlines.length;
   const output = new Uint8Array(Math.ceil((inputLength * 9) / 8) + 16);
-  const runDistanceCode = encodeMatchDistance(1);
+  const runDistanceCode = encodeMatchDistance(bytesPerPixel);
   const rowDistanceCode = encodeMatchDistance(stride);
+  const firstRowMatchOffset = stride <= MAX_MATCH_DISTANCE ? stride : inputLength;
   let outputLength = 0;
   let pendingBits = 0;
   let pendingBitCount = 0;
@@ -89,11 +95,12 @@ export function compressScanlines(scanlines: Uint8Array, stride: number): Uint8A
   writeBits({ bits: FINAL_FIXED_BLOCK_HEADER, bitCount: 3 });
   for (let offset = 0; offset < inputLength;) {
     const limit = Math.min(inputLength, offset + MAX_MATCH_LENGTH);
-    const previousByte = offset > 0 ? scanlines[offset - 1] : -1;
     let runEnd = offset;
-    while (runEnd < limit && scanlines[runEnd] === previousByte) runEnd++;
+    if (offset >= bytesPerPixel) {
+      while (runEnd < limit && scanlines[runEnd] === scanlines[runEnd - bytesPerPixel]) runEnd++;
+    }
     let rowEnd = offset;
-    if (offset >= stride && runEnd < limit) {
+    if (offset >= firstRowMatchOffset && runEnd < limit) {
       while (rowEnd < limit && scanlines[rowEnd] === scanlines[rowEnd - stride]) rowEnd++;
     }
     const isRun = runEnd >= rowEnd;
