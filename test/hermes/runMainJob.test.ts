@@ -28,6 +28,7 @@ test('Hermes and Node give the same results for the main job', async () => {
   const actual = await runOnHermes(require.resolve('./runMainJob'), 'runMainJob', input);
 
   expect(await unpackResult(actual)).toEqual(await unpackResult(await runMainJob(input)));
+  expect(actual.isTruncationReported).toBe(true);
   expect(actual.pack).toMatchObject({
     name: '城の守り 🏰',
     creator: 'Zoë Łukasz',

@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 
 import { createStore } from '../../src/bootstrap/createStore';
+import { hasErrorCode } from '../../src/core/CodedError';
 import { editorActions } from '../../src/core/editor/editSessionSlice';
 import { SkinEditor } from '../../src/core/editor/SkinEditor';
 import { buildMcpack } from '../../src/core/pack/buildMcpack';
@@ -48,7 +49,10 @@ export async function runMainJob({ skinPng, entryName, mcpack }: MainJobInput) {
   const { entries, ...fields } = (await parseMcpack(exportedBytes)).pack;
   return {
     thumbnail: encodeBase64(renderThumbnailPng(texture)),
-    validationErrors: validatePack(pack),
+    validationErrors: validatePack({ ...pack, name: '' }),
+    isTruncationReported: await parseMcpack(exportedBytes.slice(0, -30)).catch((error) =>
+      hasErrorCode(error, 'INVALID_PACK'),
+    ),
     mcpack: encodeBase64(exportedBytes),
     pack: {
       ...fields,
