@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { AutosaveStatus } from './autosaveIndicators';
-import type { Autosaver } from './session/createAutosaver';
+import type { Autosaver } from '../../core/createAutosaver';
 import { Button } from '../../ui/Button';
 import { BackButton, Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';

@@ -4,8 +4,8 @@ import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Autosaver } from './session/createAutosaver';
 import { useSaveState } from './session/sessionHooks';
+import type { Autosaver } from '../../core/createAutosaver';
 import type { SkinModel } from '../../core/skin/types';
 import { Icon } from '../../ui/Icon';
 import { type MenuItem, MenuRow } from '../../ui/MenuSheet';

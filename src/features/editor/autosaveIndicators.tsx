@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { Autosaver } from '../../core/createAutosaver';
 import { SaveFailureNotice, SaveStatus } from '../save-status';
-import type { Autosaver } from './session/createAutosaver';
 import { useSaveState } from './session/sessionHooks';
 
 // These components subscribe to the save state themselves, so a save renders nothing else.

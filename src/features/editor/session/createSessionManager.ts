@@ -1,6 +1,6 @@
-import { type Autosaver, createAutosaver } from './createAutosaver';
 import { persistSettings } from './persistSettings';
 import { hasErrorCode } from '../../../core/CodedError';
+import { type Autosaver, createAutosaver } from '../../../core/createAutosaver';
 import {
   type EditHistory,
   editorActions,

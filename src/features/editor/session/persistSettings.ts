@@ -1,4 +1,4 @@
-import { createAutosaver } from './createAutosaver';
+import { createAutosaver } from '../../../core/createAutosaver';
 import { parseEditorSettings } from '../../../core/editor/editorSettings';
 import {
   editorActions,

@@ -2,7 +2,7 @@ import { bindActionCreators } from '@reduxjs/toolkit';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { Autosaver } from './createAutosaver';
+import type { Autosaver, SaveState } from '../../../core/createAutosaver';
 import type { EditorSettings } from '../../../core/editor/editorSettings';
 import {
   editorActions,
@@ -13,7 +13,6 @@ import {
 } from '../../../core/editor/editSessionSlice';
 import type { SkinEditor } from '../../../core/editor/SkinEditor';
 import type { SkinModel } from '../../../core/skin/types';
-import type { SaveState } from '../../save-status';
 
 export function useEditorActions(): typeof editorActions {
   const dispatch = useDispatch();
