@@ -1,4 +1,5 @@
 import { StorageError } from './StorageError';
+import { createSerialQueue } from '../core/createSerialQueue';
 
 export type SqlValue = string | number | Uint8Array | null;
 export type SqlRow = Record<string, SqlValue>;
@@ -38,14 +39,12 @@ export async function configureConnection(connection: SqlExecutor): Promise<void
 
 export function createDatabase(connection: SqlExecutor): Database {
   const listeners = new Set<(changedTopics: ChangeTopic[]) => void>();
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialQueue();
 
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation).catch((error: unknown) => {
+    return runSerially(operation).catch((error: unknown) => {
       throw translateError(error);
     });
-    queueTail = result.catch(() => undefined);
-    return result;
   }
 
   return {

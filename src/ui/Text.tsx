@@ -5,6 +5,8 @@ import { type ColorName, TYPOGRAPHY, useTheme } from './theme';
 
 /** The largest text scale in bars and segments, whose size the layout around them fixes. */
 export const COMPACT_FONT_SCALE = 1.3;
+/** The largest text scale at which a small label fits a target of the minimum size. */
+export const DENSE_FONT_SCALE = 1.15;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;

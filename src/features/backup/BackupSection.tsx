@@ -15,12 +15,11 @@ export function BackupSection({
   result,
   createBackup,
   restoreBackup,
-  exportFile,
 }: BackupActions): ReactElement {
   return (
     <View style={styles.section}>
       {result ? (
-        <BackupResultCard result={result} onExport={exportFile} />
+        <BackupResultCard result={result} />
       ) : (
         <Text>
           Your skins and packs live on this device. A backup keeps them safe and moves them to a new

@@ -11,13 +11,11 @@ import {
 import { BackupError } from '../../core/backup/BackupError';
 import type { OutputFile } from '../../platform/types';
 import { useServices } from '../../services/useServices';
-import { describeSaveOutcome } from '../../ui/describeSaveOutcome';
 import { useSnackbar } from '../../ui/Snackbar';
 import { type TaskStatus, useTask } from '../../ui/useTask';
+import { describeSaveOutcome } from '../file-export';
 
-export const TASK_LABELS = { backup: 'Backing up', restore: 'Restoring', export: 'Saving' };
-
-type ExportMethod = 'shareFile' | 'saveFile';
+export const TASK_LABELS = { backup: 'Backing up', restore: 'Restoring' };
 
 export interface BackupResult extends BackupMessage {
   /** The backup that was just made. It is kept, because a share sheet does not report a save. */
@@ -29,7 +27,6 @@ export interface BackupActions {
   result: BackupResult | null;
   createBackup(): void;
   restoreBackup(): void;
-  exportFile(method: ExportMethod, file: OutputFile): void;
 }
 
 function createBackupFileName(date: Date): string {
@@ -48,10 +45,6 @@ export function useBackupActions(): BackupActions {
     AccessibilityInfo.announceForAccessibility(`${newResult.title}. ${newResult.detail}`);
   }
 
-  async function exportFile(method: ExportMethod, file: OutputFile): Promise<void> {
-    showSnackbar(describeSaveOutcome(await fileExporter[method](file)));
-  }
-
   return {
     status,
     result,
@@ -65,7 +58,7 @@ export function useBackupActions(): BackupActions {
         }
         const file = { name: createBackupFileName(new Date()), bytes: backup.bytes };
         showResult({ ...describeBackup(backup), file });
-        await exportFile('shareFile', file);
+        showSnackbar(describeSaveOutcome(await fileExporter.shareFile(file)));
       }),
 
     restoreBackup: () =>
@@ -82,7 +75,5 @@ export function useBackupActions(): BackupActions {
           showResult(describeBackupError(error.code));
         }
       }),
-
-    exportFile: (method, file) => void runTask(TASK_LABELS.export, () => exportFile(method, file)),
   };
 }

@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement, useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { DownloadPolicy, ThumbnailLoader } from './createThumbnailLoader';
 import { formatTag } from './formatTag';
 import { getImageReference, type ImageReference } from './libraryDownloads';
 import type { LibrarySkin } from '../../core/contracts/librarySkin';
+import { Card } from '../../ui/Card';
 import { ModelBadge } from '../../ui/ModelBadge';
 import { MODEL_LABELS } from '../../ui/skinLabels';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
-import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { ThumbnailTile } from '../../ui/ThumbnailTile';
-import { Touchable } from '../../ui/Touchable';
-
-export const CARD_MARGIN_DP = SPACING.md / 2;
 
 interface LibraryCardProps extends DownloadPolicy {
   skin: LibrarySkin;
@@ -49,7 +47,6 @@ export const LibraryCard = memo(function LibraryCard({
   thumbnailLoader,
   ...downloadPolicy
 }: LibraryCardProps): ReactElement {
-  const styles = useStyles();
   const uri = useThumbnailUri(
     thumbnailLoader,
     getImageReference(skin, 'thumbPath'),
@@ -62,11 +59,10 @@ export const LibraryCard = memo(function LibraryCard({
   }
 
   return (
-    <Touchable
+    <Card
       testID="library-card"
       aria-label={`${skin.title}, ${MODEL_LABELS[skin.model]}`}
       onPress={openPreview}
-      style={styles.card}
     >
       <ThumbnailTile uri={uri} style={{ height: tileHeight }} />
       <View style={styles.caption}>
@@ -86,21 +82,12 @@ export const LibraryCard = memo(function LibraryCard({
           <ModelBadge model={skin.model} />
         </View>
       </View>
-    </Touchable>
+    </Card>
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    flexGrow: 1,
-    margin: CARD_MARGIN_DP,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: CORNER_RADIUS,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   caption: { gap: 2, paddingHorizontal: 10, paddingVertical: SPACING.sm },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   tag: { flex: 1 },
-}));
+});

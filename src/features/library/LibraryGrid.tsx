@@ -4,8 +4,9 @@ import { Platform, RefreshControl, StyleSheet, useWindowDimensions } from 'react
 
 import { BrowserRefreshControl } from './BrowserRefreshControl';
 import type { DownloadPolicy, ThumbnailLoader } from './createThumbnailLoader';
-import { CARD_MARGIN_DP, LibraryCard } from './LibraryCard';
+import { LibraryCard } from './LibraryCard';
 import type { LibrarySkin } from '../../core/contracts/librarySkin';
+import { CARD_MARGIN_DP } from '../../ui/Card';
 import { MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui/theme';
 
 const PREFERRED_COLUMN_WIDTH_DP = 185;

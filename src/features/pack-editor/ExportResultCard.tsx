@@ -1,24 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Download from 'lucide-react-native/icons/download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import Share2 from 'lucide-react-native/icons/share-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { ExportResult } from './usePackExport';
 import { formatVersion } from '../../core/pack/packVersion';
-import type { SaveOutcome } from '../../platform/types';
 import { useServices } from '../../services/useServices';
 import { Button } from '../../ui/Button';
-import { describeSaveOutcome } from '../../ui/describeSaveOutcome';
 import { useDoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { useSnackbar } from '../../ui/Snackbar';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
 import { useTask } from '../../ui/useTask';
+import { ExportButtons } from '../file-export';
 
 const MAX_HEIGHT_FRACTION = 0.5;
 
@@ -40,14 +36,10 @@ export function ExportResultCard({
 }: ExportResultCardProps): ReactElement {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const { openFile, saveFile, shareFile } = useServices().fileExporter;
-  const showSnackbar = useSnackbar();
+  const { openFile } = useServices().fileExporter;
   const { runTask } = useTask();
   // A small pack is built before the second tap of a double tap arrives.
   useDoubleTapGuard(true);
-
-  const sendFile = (operation: () => Promise<SaveOutcome>): Promise<void> =>
-    runTask('Sending', async () => showSnackbar(describeSaveOutcome(await operation())));
 
   return (
     <View testID="export-result" style={[styles.card, { maxHeight: height * MAX_HEIGHT_FRACTION }]}>
@@ -72,23 +64,9 @@ export function ExportResultCard({
               icon={ExternalLink}
               label="Open in Minecraft"
               onPress={() => runTask('Opening', () => openFile(file))}
-              style={styles.wideButton}
             />
           )}
-          <Button
-            isCompact
-            icon={Download}
-            label="Save to device"
-            onPress={() => sendFile(() => saveFile(file))}
-            style={styles.button}
-          />
-          <Button
-            isCompact
-            icon={Share2}
-            label="Share"
-            onPress={() => sendFile(() => shareFile(file))}
-            style={styles.button}
-          />
+          <ExportButtons getFile={() => file} />
         </View>
         <View role="list" style={styles.steps}>
           {IMPORT_STEPS.map((step, index) => (
@@ -117,9 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   text: { flex: 1 },
   content: { gap: SPACING.md, padding: SPACING.md, paddingTop: 0 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
-  wideButton: { width: '100%' },
+  buttons: { gap: SPACING.sm },
   steps: { gap: SPACING.xs },
   step: { flexDirection: 'row', gap: SPACING.sm },
   stepNumber: { minWidth: 22, textAlign: 'center' },

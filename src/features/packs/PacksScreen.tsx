@@ -7,13 +7,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { CARD_MARGIN_DP, PackCard } from './PackCard';
+import { PackCard } from './PackCard';
 import { usePackImport } from './usePackImport';
 import { usePackList } from './usePackList';
 import { usePackMenu } from './usePackMenu';
 import { useServices } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { CARD_MARGIN_DP } from '../../ui/Card';
 import { describeError } from '../../ui/describeError';
 import { EmptyState } from '../../ui/EmptyState';
 import { FloatingButton } from '../../ui/FloatingButton';

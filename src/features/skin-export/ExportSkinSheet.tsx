@@ -1,5 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,23 +5,14 @@ import { createExportedPixels, listUnpaintedPixelIndices } from '../../core/skin
 import { encodeSkinPng } from '../../core/skin/skinPng';
 import type { SkinTexture } from '../../core/skin/types';
 import { fillUnpaintedPixels } from '../../core/skinEdits/fillUnpaintedPixels';
-import { useServices } from '../../services/useServices';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { describeSaveOutcome } from '../../ui/describeSaveOutcome';
 import { formatCount } from '../../ui/formatting';
 import { ModelBadge } from '../../ui/ModelBadge';
 import { Sheet } from '../../ui/Sheet';
-import { useSnackbar } from '../../ui/Snackbar';
 import { Text } from '../../ui/Text';
 import { CORNER_RADIUS, SPACING } from '../../ui/theme';
-import { useTask } from '../../ui/useTask';
+import { ExportButtons } from '../file-export';
 import { TextureThumbnail } from '../thumbnails';
-
-const EXPORT_ACTIONS = [
-  { label: 'Share', icon: Share2, variant: 'secondary', method: 'shareFile' },
-  { label: 'Save to device', icon: Download, variant: 'primary', method: 'saveFile' },
-] as const;
 
 interface ExportSkinSheetProps {
   name: string;
@@ -44,9 +33,6 @@ export function ExportSkinSheet({
   onFill,
   onDismiss,
 }: ExportSkinSheetProps): ReactElement {
-  const { fileExporter } = useServices();
-  const showSnackbar = useSnackbar();
-  const { status, runTask } = useTask();
   const tileHeight = Math.min(240, useWindowDimensions().height * 0.28);
   const [filledTexture, setFilledTexture] = useState<SkinTexture | null>(null);
   const { pixels, model } = filledTexture ?? texture;
@@ -59,30 +45,16 @@ export function ExportSkinSheet({
     onFill?.(result);
   }
 
-  async function exportFile(method: 'saveFile' | 'shareFile'): Promise<void> {
-    const bytes = encodeSkinPng(pixels, model);
-    const outcome = await fileExporter[method]({ name: `${name}.png`, bytes });
-    if (outcome === 'cancelled') return;
-    onDismiss();
-    showSnackbar(describeSaveOutcome(outcome));
-  }
-
   return (
     <Sheet
       title="Export PNG"
       onDismiss={onDismiss}
       footer={
-        <View style={styles.actions}>
-          {EXPORT_ACTIONS.map(({ method, ...action }) => (
-            <Button
-              key={method}
-              {...action}
-              isBusy={status?.label === action.label}
-              onPress={() => runTask(action.label, () => exportFile(method))}
-              style={styles.action}
-            />
-          ))}
-        </View>
+        <ExportButtons
+          getFile={() => ({ name: `${name}.png`, bytes: encodeSkinPng(pixels, model) })}
+          primaryMethod="saveFile"
+          onExported={onDismiss}
+        />
       }
     >
       <View style={styles.summary}>
@@ -121,6 +93,4 @@ const styles = StyleSheet.create({
   tile: { aspectRatio: 0.75, borderRadius: CORNER_RADIUS },
   details: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
   name: { alignSelf: 'stretch' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
 });

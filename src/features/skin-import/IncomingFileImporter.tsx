@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { useSkinImport } from './useSkinImport';
+import { createSerialQueue } from '../../core/createSerialQueue';
 import type { InputFile } from '../../platform/types';
 import { useServices } from '../../services/useServices';
 import { ProgressOverlay } from '../../ui/ProgressOverlay';
@@ -42,10 +43,8 @@ export function IncomingFileImporter(): ReactElement {
 
   useEffect(() => {
     // `runTask` would ignore files that arrive during an import.
-    let queueTail = Promise.resolve();
-    return incomingFiles.subscribe((files) => {
-      queueTail = queueTail.then(() => importFiles(files));
-    });
+    const enqueueImport = createSerialQueue();
+    return incomingFiles.subscribe((files) => void enqueueImport(() => importFiles(files)));
   }, [incomingFiles]);
 
   return (

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { type ReactElement, useRef } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { SkinSummary } from '../../core/skin/localSkin';
 import { useServices } from '../../services/useServices';
+import { Card, CARD_MARGIN_DP } from '../../ui/Card';
 import { formatTimestamp } from '../../ui/formatting';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -12,11 +13,7 @@ import { ModelBadge } from '../../ui/ModelBadge';
 import { MODEL_LABELS } from '../../ui/skinLabels';
 import { Text } from '../../ui/Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
 import { SkinThumbnail } from '../thumbnails';
-
-/** Half of the gap between two cards. */
-export const CARD_MARGIN_DP = SPACING.md / 2;
 
 interface SkinCardProps {
   skin: SkinSummary;
@@ -31,85 +28,60 @@ export function SkinCard({ skin, isSelected, onPress, onOpenMenu }: SkinCardProp
   const styles = useStyles();
   const { skinRepository, playLightHaptic } = useServices();
   const modifiedText = formatTimestamp(skin.updatedAt);
-  const isLongPressRef = useRef(false);
 
   function handleLongPress(): void {
-    isLongPressRef.current = true;
     playLightHaptic();
     onOpenMenu?.(skin);
   }
 
-  function handleTouchEnd(event: GestureResponderEvent): void {
-    // A browser with a longer long-press delay would click the menu that opened under the finger.
-    if (isLongPressRef.current && event.cancelable) event.preventDefault();
-  }
-
   return (
-    <View
-      onTouchStart={() => (isLongPressRef.current = false)}
-      onTouchEnd={handleTouchEnd}
-      style={styles.cell}
+    <Card
+      testID="skin-card"
+
+      aria-label={skin.name}
+      isChecked={isSelected}
+      accessibilityHint={`${MODEL_LABELS[skin.model]}, ${modifiedText}`}
+      onPress={() => onPress(skin)}
+      onLongPress={onOpenMenu && handleLongPress}
+      overlay={
+        onOpenMenu && (
+          <IconButton
+            icon={EllipsisVertical}
+            label={`Options for ${skin.name}`}
+            onPress={() => onOpenMenu(skin)}
+            style={styles.menuButton}
+          />
+        )
+      }
     >
-      <Touchable
-        testID="skin-card"
-        role={isSelected === undefined ? 'button' : 'checkbox'}
-        aria-label={skin.name}
-        aria-checked={isSelected}
-        accessibilityHint={`${MODEL_LABELS[skin.model]}, ${modifiedText}`}
-        onPress={() => onPress(skin)}
-        onLongPress={onOpenMenu && handleLongPress}
-        style={[styles.card, isSelected && styles.selectedCard]}
-      >
-        <SkinThumbnail
-          recordId={skin.id}
-          checksum={skin.checksum}
-          loadTexture={() => skinRepository.getSkin(skin.id)}
-          style={styles.tile}
-        />
-        <View style={styles.texts}>
-          <Text variant="label" numberOfLines={1}>
-            {skin.name}
+      <SkinThumbnail
+        recordId={skin.id}
+        checksum={skin.checksum}
+        loadTexture={() => skinRepository.getSkin(skin.id)}
+        style={styles.tile}
+      />
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={1}>
+          {skin.name}
+        </Text>
+        <View style={styles.details}>
+          <Text variant="smallLabel" color="textMuted" style={styles.date}>
+            {modifiedText}
           </Text>
-          <View style={styles.details}>
-            <Text variant="smallLabel" color="textMuted" style={styles.date}>
-              {modifiedText}
-            </Text>
-            <ModelBadge model={skin.model} />
-          </View>
+          <ModelBadge model={skin.model} />
         </View>
-        {isSelected !== undefined && (
-          <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
-            {isSelected && <Icon source={Check} color="onSelected" size={18} />}
-          </View>
-        )}
-      </Touchable>
-      {onOpenMenu && (
-        <IconButton
-          icon={EllipsisVertical}
-          label={`Options for ${skin.name}`}
-          onPress={() => onOpenMenu(skin)}
-          style={styles.menuButton}
-        />
+      </View>
+      {isSelected !== undefined && (
+        <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
+          {isSelected && <Icon source={Check} color="onSelected" size={18} />}
+        </View>
       )}
-    </View>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { flexGrow: 1, padding: CARD_MARGIN_DP },
-  card: {
-    flexGrow: 1,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.surface,
-  },
-  selectedCard: { borderColor: colors.selected, boxShadow: `0 0 0 2px ${colors.selected}` },
-  tile: {
-    aspectRatio: 0.9,
-    borderTopLeftRadius: CORNER_RADIUS - 1,
-    borderTopRightRadius: CORNER_RADIUS - 1,
-  },
+  tile: { aspectRatio: 0.9 },
   texts: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.sm },
   details: {
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CARD_MARGIN_DP, SkinCard } from './SkinCard';
+import { SkinCard } from './SkinCard';
 import type { SkinSelection } from './skinSelection';
 import type { SkinSummary } from '../../core/skin/localSkin';
 import { useServices } from '../../services/useServices';
@@ -12,6 +12,7 @@ import { useStoredData } from '../../services/useStoredData';
 import type { SkinSortOrder } from '../../storage/skinRepository';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { CARD_MARGIN_DP } from '../../ui/Card';
 import { describeError } from '../../ui/describeError';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatCount } from '../../ui/formatting';

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { createSerialQueue } from '../../core/createSerialQueue';
 import { createPngDataUri } from '../../core/png/createPngDataUri';
 import type { SkinTexture } from '../../core/skin/types';
 import { renderThumbnailPng } from '../../core/thumbnail/renderThumbnailPng';
@@ -34,7 +35,7 @@ export function createThumbnailLoader(repository: ThumbnailRepository): Thumbnai
     sizeCalculation: ({ uri }) => uri.length,
   });
   // One request at a time keeps the database's queue free for saves, however fast a list scrolls.
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueRequest = createSerialQueue();
   let queuedRequestCount = 0;
   const unsavedRenderings: StoredThumbnail[] = [];
 
@@ -82,11 +83,9 @@ export function createThumbnailLoader(repository: ThumbnailRepository): Thumbnai
       const cachedThumbnail = findCurrentThumbnail(request);
       if (cachedThumbnail) return cachedThumbnail;
       queuedRequestCount++;
-      const result = queueTail.then(
-        () => findCurrentThumbnail(request) ?? readOrRenderThumbnail(request, signal),
-      );
-      queueTail = result.then(finishRequest, finishRequest);
-      return result;
+      return enqueueRequest(
+        async () => findCurrentThumbnail(request) ?? readOrRenderThumbnail(request, signal),
+      ).finally(finishRequest);
     },
   };
 }

@@ -1,14 +1,13 @@
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 
 import { listVisibleParts } from './displayOptions';
-import { getPartBox } from '../../core/geometry/modelGeometry';
-import { BODY_PARTS, type BodyPart } from '../../core/skin/types';
+import { type BodyPart } from '../../core/skin/types';
+import { FigureIcon } from '../../ui/FigureIcon';
 import { Icon } from '../../ui/Icon';
 import { BODY_PART_LABELS } from '../../ui/skinLabels';
-import { type ColorName, CORNER_RADIUS, createThemedStyles, useTheme } from '../../ui/theme';
+import { CORNER_RADIUS, createThemedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface PartZoomBarProps {
@@ -16,35 +15,6 @@ interface PartZoomBarProps {
   zoomedPart: BodyPart | null;
   hiddenParts: readonly BodyPart[];
   onZoom: (bodyPart: BodyPart | null) => void;
-}
-
-interface FigureIconProps {
-  highlightedPart: BodyPart;
-  color: ColorName;
-}
-
-function FigureIcon({ highlightedPart, color }: FigureIconProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Svg width={20} height={32} viewBox="-10 -32 20 32">
-      {BODY_PARTS.map((bodyPart) => {
-        const { center, size } = getPartBox('classic', 'base', bodyPart);
-        const width = size[0] - 0.8;
-        const height = size[1] - 0.8;
-        return (
-          <Rect
-            key={bodyPart}
-            x={center[0] - width / 2}
-            y={-center[1] - height / 2}
-            width={width}
-            height={height}
-            fill={colors[color]}
-            opacity={highlightedPart === bodyPart ? 1 : 0.22}
-          />
-        );
-      })}
-    </Svg>
-  );
 }
 
 /** Zooms the 2D texture to a body part with one tap. */
@@ -72,7 +42,7 @@ export function PartZoomBar({ zoomedPart, hiddenParts, onZoom }: PartZoomBarProp
             onPress={() => onZoom(bodyPart)}
           >
             {bodyPart ? (
-              <FigureIcon highlightedPart={bodyPart} color={color} />
+              <FigureIcon highlightedParts={[bodyPart]} color={color} />
             ) : (
               <Icon source={ZoomOut} color={color} />
             )}

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 
 import { BodyDiagram, toggleBodyPart } from './BodyDiagram';
 import { BODY_PARTS, type BodyPart } from '../../../core/skin/types';
 import { Chip } from '../../../ui/Chip';
+import { FigureIcon } from '../../../ui/FigureIcon';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { CORNER_RADIUS, createThemedStyles, SPACING, useTheme } from '../../../ui/theme';
+import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useBackHandler } from '../../../ui/useBackHandler';
 
@@ -14,15 +14,6 @@ const ACTION_OPTIONS = [
   { value: 'isolate', label: 'Only', accessibilityLabel: 'Only one part' },
   { value: 'hide', label: 'Hide', accessibilityLabel: 'Hide parts' },
 ] as const;
-
-const ICON_RECTS: Record<BodyPart, { x: number; y: number; width: number; height: number }> = {
-  head: { x: 5, y: 0, width: 9, height: 8 },
-  rightArm: { x: 0, y: 9, width: 4, height: 10 },
-  body: { x: 5, y: 9, width: 9, height: 10 },
-  leftArm: { x: 15, y: 9, width: 4, height: 10 },
-  rightLeg: { x: 5, y: 20, width: 4, height: 10 },
-  leftLeg: { x: 10, y: 20, width: 4, height: 10 },
-};
 
 interface BodyPartsControlProps {
   hiddenParts: readonly BodyPart[];
@@ -32,7 +23,6 @@ interface BodyPartsControlProps {
 /** Floats at the lower left of its parent, and expands to a diagram that hides or isolates parts. */
 export function BodyPartsControl({ hiddenParts, onChange }: BodyPartsControlProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const [action, setAction] = useState<'isolate' | 'hide'>('isolate');
   useBackHandler(isExpanded, () => setIsExpanded(false));
@@ -72,15 +62,7 @@ export function BodyPartsControl({ hiddenParts, onChange }: BodyPartsControlProp
           onPress={() => setIsExpanded(!isExpanded)}
           style={[styles.button, isExpanded && styles.expandedButton]}
         >
-          <Svg width={19} height={30} fill={isExpanded ? colors.onSelected : colors.text}>
-            {BODY_PARTS.map((part) => (
-              <Rect
-                key={part}
-                {...ICON_RECTS[part]}
-                opacity={hiddenParts.includes(part) ? 0.22 : 1}
-              />
-            ))}
-          </Svg>
+          <FigureIcon highlightedParts={visibleParts} color={isExpanded ? 'onSelected' : 'text'} />
         </Touchable>
         {hiddenParts.length > 0 && <Chip label="Show all" onPress={() => onChange([])} />}
       </View>

@@ -6,10 +6,9 @@ import { View } from 'react-native';
 
 import { TOOL_CONTROLS } from './toolControls';
 import { ToolOption } from './ToolOption';
-import { TOOLBAR_FONT_SCALE } from './ToolRow';
 import type { SkinEditor } from '../../../core/editor/SkinEditor';
 import { IconButton } from '../../../ui/IconButton';
-import { Text } from '../../../ui/Text';
+import { DENSE_FONT_SCALE, Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { useEditorActions, useSessionValue, useSetting } from '../session/sessionHooks';
 import { useHistoryActions } from '../useHistoryActions';
@@ -34,7 +33,7 @@ export function OptionsRow({ editor }: { editor: SkinEditor }): ReactElement {
         <Text
           variant="caption"
           color="textMuted"
-          maxFontSizeMultiplier={TOOLBAR_FONT_SCALE}
+          maxFontSizeMultiplier={DENSE_FONT_SCALE}
           style={styles.hint}
         >
           {hint}

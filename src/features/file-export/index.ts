@@ -1,0 +1,2 @@
+export { describeSaveOutcome } from './describeSaveOutcome';
+export { ExportButtons } from './ExportButtons';
