@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { CodedError } from '../src/core/CodedError';
 
-export const FUZZ_CASE_COUNT = Number(process.env.FUZZ_CASE_COUNT ?? 300);
+const FUZZ_CASE_COUNT = Number(process.env.FUZZ_CASE_COUNT ?? 300);
 
 /** Pass it as a fuzz test's timeout; a case that hangs exceeds it. */
 export const FUZZ_TIMEOUT_MS = 120_000 + FUZZ_CASE_COUNT * 50;

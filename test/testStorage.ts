@@ -6,8 +6,8 @@ import type { SqlExecutor } from '../src/storage/database';
 import { openStorage } from '../src/storage/openStorage';
 
 /** Opens a real, in-memory SQLite database. */
-export async function openTestConnection(): Promise<SqlExecutor> {
-  const database = new (await initSqlJs()).Database();
+export async function openTestConnection(fileBytes?: Uint8Array): Promise<SqlExecutor> {
+  const database = new (await initSqlJs()).Database(fileBytes);
   return {
     async execute(sql, parameters = []) {
       const statement = database.prepare(sql, parameters);

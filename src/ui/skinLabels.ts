@@ -3,7 +3,7 @@ import { type BodyPart, type Layer, LAYERS, SKIN_MODELS, type SkinModel } from '
 
 export const MODEL_LABELS: Record<SkinModel, string> = { classic: 'Classic', slim: 'Slim' };
 
-export const LAYER_LABELS: Record<Layer, string> = { base: 'Base', outer: 'Outer' };
+const LAYER_LABELS: Record<Layer, string> = { base: 'Base', outer: 'Outer' };
 
 export const BODY_PART_LABELS: Record<BodyPart, string> = {
   head: 'Head',

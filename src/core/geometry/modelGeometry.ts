@@ -21,7 +21,7 @@ export interface FaceQuad extends FaceAxes {
   origin: Vector;
 }
 
-export const FACE_AXES: Record<FaceSide, FaceAxes> = {
+const FACE_AXES: Record<FaceSide, FaceAxes> = {
   top: { normal: [0, 1, 0], column: [1, 0, 0], row: [0, 0, 1] },
   bottom: { normal: [0, -1, 0], column: [1, 0, 0], row: [0, 0, 1] },
   right: { normal: [-1, 0, 0], column: [0, 0, 1], row: [0, -1, 0] },
