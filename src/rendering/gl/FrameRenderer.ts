@@ -1,5 +1,6 @@
 import { type Camera, type Scene, WebGLRenderer } from 'three';
 
+import { polyfillFinalizationRegistry } from './polyfillFinalizationRegistry';
 import type { Size } from '../../core/geometry/vectors';
 
 export type GlContext = WebGL2RenderingContext & { endFrameEXP(): void };
@@ -22,6 +23,7 @@ export interface FrameSource {
 }
 
 function createRenderer(gl: GlContext): WebGLRenderer {
+  polyfillFinalizationRegistry();
   const { drawingBufferWidth: width, drawingBufferHeight: height } = gl;
   // A phone has no canvas element, and three creates one through `document` unless it is given one.
   const canvas = { width, height, style: {}, addEventListener() {}, removeEventListener() {} };
