@@ -7,6 +7,7 @@ test.each([
   ['../a\\b:c?.png', '_a_b_c_.png'],
   ['100% #1\n.png', '100_ _1.png'],
   ['a\u202egnp.png', 'a_gnp.png'],
+  ['a\ud83d.png', 'a_.png'],
   ['....png', 'skin.png'],
   [`${'🛡'.repeat(100)}.png`, `${'🛡'.repeat(60)}.png`],
   ['Héros v1.2!.mcpack', 'heros_v1_2.mcpack'],

@@ -3,8 +3,8 @@ import { normalizeLine, truncateCodePoints } from '../core/text/normalization';
 
 /** At four bytes per code point, a name stays under the file systems' limit of 255 bytes. */
 const MAX_STEM_LENGTH = 60;
-/** Path syntax, URI syntax, and the bidirectional controls that can disguise an extension. */
-const FORBIDDEN_CHARACTERS = /[<>:"/\\|?*#%\u202a-\u202e\u2066-\u2069]/g;
+/** Path and URI syntax, lone surrogates, and bidirectional controls that disguise an extension. */
+const FORBIDDEN_CHARACTERS = /[<>:"/\\|?*#%\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 
 function createSafeStem(stem: string): string {
   const text = normalizeLine(stem.replace(FORBIDDEN_CHARACTERS, '_')).replace(/^[. ]+/, '');

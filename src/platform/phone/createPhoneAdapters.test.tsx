@@ -35,7 +35,7 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const isAndroid = Platform.OS === 'android';
 const bytes = Uint8Array.of(1, 2, 3, 4);
-const skinFile = { name: '騎士/1.png', bytes };
+const skinFile = { name: "騎士's [v2], ~new!/1.png", bytes };
 const packFile = { name: 'My Pack v1.0.mcpack', bytes };
 const spies = [];
 let adapters;
@@ -202,7 +202,9 @@ describe('exporting', () => {
       savedFiles.push([new File(uri).name, await new File(uri).bytes()]);
     });
     expect(await adapters.fileExporter.saveFile(skinFile)).toBe('photos');
-    expect(savedFiles).toEqual([['騎士_1.png', bytes]]);
+    expect(savedFiles).toEqual([["騎士's [v2], ~new!_1.png", bytes]]);
+    // Android derives a MIME type only from a name that consists of these characters.
+    expect(Asset.create.mock.lastCall[0]).toMatch(/\/[\w.()%-]+$/);
     expect(listExportedFiles()).toEqual([]);
   });
 

@@ -52,13 +52,24 @@ export async function writeNewFile(createFile: () => File, bytes: Uint8Array): P
   return file;
 }
 
+/**
+ * expo-file-system leaves some punctuation unescaped. Android then rejects a URI with a bracket,
+ * and Photos finds no MIME type for one with an apostrophe, `!`, `&` or a comma.
+ */
+function encodePathSegment(segment: string): string {
+  return encodeURIComponent(segment).replace(
+    /[!'~]/g,
+    (character) => `%${character.charCodeAt(0).toString(16)}`,
+  );
+}
+
 /** Each export has its own directory, so that it never replaces one that is still being read. */
 export function writeTemporaryExport({ name, bytes }: OutputFile): Promise<File> {
   return writeNewFile(() => {
     const directoryName = `${Date.now()}_${randomUUID()}`;
     const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, directoryName);
     directory.create({ intermediates: true });
-    return new File(directory, createSafeFileName(name));
+    return new File(`${directory.uri}/${encodePathSegment(createSafeFileName(name))}`);
   }, bytes);
 }
 
