@@ -3,13 +3,14 @@ import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
 
 import { AppProviders } from './AppProviders';
 import { createServices } from './createServices';
 import { StartupErrorScreen } from './errorScreens';
 import type { Services } from '../services/useServices';
 import type { Sources } from '../sources/types';
-import { FONT_FAMILIES } from '../ui/theme';
+import { ColorSchemeContext, FONT_FAMILIES } from '../ui/theme';
 
 const routeContext = require.context('../app');
 
@@ -22,6 +23,7 @@ type StartupResult = { services: Services } | { error: unknown };
 
 /** The whole app. An entry point supplies the remote data sources. */
 export function AppRoot({ sources }: { sources: Sources }): ReactElement | null {
+  const colorScheme = useColorScheme();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [result, setResult] = useState<StartupResult | null>(null);
 
@@ -33,10 +35,15 @@ export function AppRoot({ sources }: { sources: Sources }): ReactElement | null 
   }, [sources]);
 
   if (!result || !(areFontsLoaded || fontError)) return null;
-  if ('error' in result) return <StartupErrorScreen error={result.error} />;
   return (
-    <AppProviders services={result.services}>
-      <ExpoRoot context={routeContext} />
-    </AppProviders>
+    <ColorSchemeContext value={colorScheme}>
+      {'error' in result ? (
+        <StartupErrorScreen error={result.error} />
+      ) : (
+        <AppProviders services={result.services}>
+          <ExpoRoot context={routeContext} />
+        </AppProviders>
+      )}
+    </ColorSchemeContext>
   );
 }

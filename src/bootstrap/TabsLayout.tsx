@@ -9,6 +9,7 @@ import { Icon } from '../ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { createThemedStyles, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useIsShortLandscape } from '../ui/useIsShortLandscape';
 
 const TABS = [
   { name: 'library', label: 'Library', icon: LayoutGrid },
@@ -18,6 +19,7 @@ const TABS = [
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const isShortLandscape = useIsShortLandscape();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, label, icon }) => {
@@ -29,7 +31,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             role="tab"
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[
+              styles.tab,
+              isShortLandscape && styles.inlineTab,
+              isSelected && styles.selectedTab,
+            ]}
           >
             <Icon source={icon} color={color} size={24} />
             <Text variant="smallLabel" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -76,5 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 3,
     borderColor: 'transparent',
   },
+  inlineTab: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
   selectedTab: { borderColor: colors.accent },
 }));

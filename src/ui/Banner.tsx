@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Button } from './Button';
 import { Icon, type IconSource } from './Icon';
-import { Text } from './Text';
+import { PINNED_FONT_SCALE, Text } from './Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from './theme';
 
 interface BannerProps {
@@ -28,8 +28,14 @@ export function Banner({
     <View role="status" style={[styles.banner, style]}>
       <Icon source={icon} size={20} />
       <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+        <Text variant="label" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {action && <Button variant="text" isCompact {...action} />}
     </View>

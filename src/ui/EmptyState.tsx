@@ -1,10 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { GridLines } from './GridLines';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from './theme';
+import { useIsShortLandscape } from './useIsShortLandscape';
+
+/** In less space, as above a keyboard, the icon would push the text out of view. */
+const MIN_HEIGHT_WITH_ICON_DP = 210;
 
 interface EmptyStateProps {
   title: string;
@@ -25,18 +29,27 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isShortLandscape = useIsShortLandscape();
+  const [hasIconSpace, setHasIconSpace] = useState(true);
+  const columnStyle = [styles.column, isShortLandscape && styles.rowItem];
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      {illustration}
-      {icon && (
-        <View style={styles.tile}>
-          <GridLines color="tileLine" />
-          <View>
-            <Icon source={icon} color="selected" size={44} />
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) =>
+        setHasIconSpace(nativeEvent.layout.height >= MIN_HEIGHT_WITH_ICON_DP)
+      }
+      contentContainerStyle={[styles.container, isShortLandscape && styles.row]}
+    >
+      <View style={columnStyle}>
+        {illustration ? <View style={styles.picture}>{illustration}</View> : null}
+        {icon && hasIconSpace && (
+          <View style={[styles.picture, styles.tile]}>
+            <GridLines color="tileLine" />
+            <View>
+              <Icon source={icon} color="selected" size={44} />
+            </View>
           </View>
-        </View>
-      )}
-      <View style={styles.column}>
+        )}
         <Text role="heading" variant="title" style={styles.centered}>
           {title}
         </Text>
@@ -46,7 +59,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </View>
-      <View style={styles.column}>{children}</View>
+      {children ? <View style={columnStyle}>{children}</View> : null}
     </ScrollView>
   );
 }
@@ -59,6 +72,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.xl,
     padding: SPACING.xl,
   },
+  row: { flexDirection: 'row' },
+  rowItem: { flexShrink: 1 },
+  picture: { alignSelf: 'center', marginBottom: SPACING.lg },
   tile: {
     width: 95,
     height: 95,

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { Icon } from './Icon';
-import { CORNER_RADIUS, createThemedStyles } from './theme';
+import { CORNER_RADIUS, createThemedStyles, FLOATING_SHADOW } from './theme';
 import { Touchable } from './Touchable';
 
 interface FloatingButtonProps {
@@ -29,6 +29,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.accent,
-    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)',
+    boxShadow: FLOATING_SHADOW,
   },
 }));

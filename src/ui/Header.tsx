@@ -8,6 +8,7 @@ import { GridLines, RulerTicks } from './GridLines';
 import { IconButton } from './IconButton';
 import { COMPACT_FONT_SCALE, Text } from './Text';
 import { createThemedStyles, SPACING } from './theme';
+import { useDocumentTitle } from './useDocumentTitle';
 
 interface HeaderProps {
   title: string;
@@ -21,13 +22,14 @@ interface HeaderProps {
 export function Header({ title, subtitle, leading, children }: HeaderProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
+  useDocumentTitle(title);
   return (
     <View style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <GridLines color="matLine" cellSize={32} />
       <RulerTicks />
       <View style={[styles.row, !leading && styles.largeRow]}>
         {leading}
-        <View style={styles.titles}>
+        <View style={[styles.titles, !children && styles.lastItem]}>
           <Text
             role="heading"
             variant={leading ? 'title' : 'display'}
@@ -72,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: SPACING.md,
   },
   largeRow: { paddingLeft: SPACING.lg, paddingTop: SPACING.md },
+  lastItem: { marginRight: SPACING.md },
   titles: { flex: 1, minHeight: 44, justifyContent: 'center' },
 }));

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { IconButton } from './IconButton';
+import { COMPACT_FONT_SCALE } from './Text';
 import { TextField } from './TextField';
 
 interface SearchFieldProps {
@@ -24,6 +25,7 @@ export function SearchField({ label, value, onChangeText, style }: SearchFieldPr
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       enterKeyHint="search"
       trailing={
         value !== '' && (

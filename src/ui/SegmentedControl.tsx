@@ -22,6 +22,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** Equal segments with small labels, so that four fit in 176 points. */
   isDense?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isDense = false,
+  maxFontSizeMultiplier = isDense ? DENSE_FONT_SCALE : COMPACT_FONT_SCALE,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -69,7 +71,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant={isDense ? 'smallLabel' : 'label'}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={isDense ? DENSE_FONT_SCALE : COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
               >
                 {option.label}
               </Text>

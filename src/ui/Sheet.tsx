@@ -19,8 +19,14 @@ import { useDoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetHost';
 import { SnackbarOutlet } from './Snackbar';
-import { Text } from './Text';
-import { CORNER_RADIUS, createThemedStyles, SPACING, TOUCH_BLOCKING_COLOR } from './theme';
+import { PINNED_FONT_SCALE, Text } from './Text';
+import {
+  CORNER_RADIUS,
+  createThemedStyles,
+  FLOATING_SHADOW,
+  SPACING,
+  TOUCH_BLOCKING_COLOR,
+} from './theme';
 import { useBackHandler } from './useBackHandler';
 
 export const SHEET_MAX_WIDTH = 520;
@@ -36,6 +42,8 @@ interface SheetProps {
   layout?: 'content' | 'list';
   /** Turn it off to keep what lies behind the sheet in its true colors. */
   hasScrim?: boolean;
+  /** Docks the sheet at the right edge with this width, to cover a side panel and no more. */
+  dockedWidth?: number;
   onHeightChange?: (height: number) => void;
   children?: ReactNode;
 }
@@ -72,11 +80,12 @@ function SheetPanel({
   footer,
   layout = 'content',
   hasScrim = true,
+  dockedWidth,
   onHeightChange,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTER_OFFSET_DP));
   useEffect(() => animateToRest(offset), [offset]);
@@ -109,13 +118,22 @@ function SheetPanel({
           style={[
             styles.panel,
             layout === 'list' && styles.listPanel,
+            dockedWidth !== undefined && [
+              styles.dockedPanel,
+              { width: dockedWidth + right, paddingRight: right },
+            ],
             { paddingBottom: bottom, transform: [{ translateY: offset }] },
           ]}
         >
           <View style={styles.titleRow}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.title}>
-                <Text role="heading" variant="title" numberOfLines={3}>
+                <Text
+                  role="heading"
+                  variant="title"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={PINNED_FONT_SCALE}
+                >
                   {title}
                 </Text>
               </View>
@@ -160,6 +178,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: CORNER_RADIUS * 2,
     backgroundColor: colors.surface,
   },
+  dockedPanel: { alignSelf: 'flex-end', borderTopRightRadius: 0, boxShadow: FLOATING_SHADOW },
   listPanel: { height: 680 },
   titleRow: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   title: { flex: 1, padding: SPACING.lg },

@@ -3,6 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { type ColorName, TYPOGRAPHY, useTheme } from './theme';
 
+/** The largest text scale of titles and notices that take their space from scrolling content. */
+export const PINNED_FONT_SCALE = 1.5;
 /** The largest text scale in bars and segments, whose size the layout around them fixes. */
 export const COMPACT_FONT_SCALE = 1.3;
 /** The largest text scale at which a small label fits a target of the minimum size. */

@@ -11,8 +11,9 @@ export function formatCount(count: number, noun: string): string {
   return `${NUMBER_FORMAT.format(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Returns the time for a timestamp of today, and the date for any other. */
 export function formatTimestamp(isoTimestamp: string): string {
   const date = new Date(isoTimestamp);
   const isToday = date.toDateString() === new Date().toDateString();
-  return isToday ? `Today, ${TIME_FORMAT.format(date)}` : DATE_FORMAT.format(date);
+  return isToday ? TIME_FORMAT.format(date) : DATE_FORMAT.format(date);
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { type ColorSchemeName, StyleSheet, type TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#F1F4EE',
@@ -74,6 +75,7 @@ const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const CORNER_RADIUS = 4;
+export const FLOATING_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.3)';
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 
@@ -91,8 +93,14 @@ export const TYPOGRAPHY = {
   caption: { fontFamily: FONT_FAMILIES.body, fontSize: 14, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;
 
+/**
+ * The root subscribes once. In the browser, `useColorScheme` resubscribes on every render, so a
+ * component that its parent renders during the change event would keep the previous scheme.
+ */
+export const ColorSchemeContext = createContext<ColorSchemeName>('light');
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ColorSchemeContext) === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Returns a hook that gives the style sheet of the current theme. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 
 import { GridLines, RulerTicks } from '../../ui/GridLines';
-import { Text } from '../../ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
 
 const LOGO_SIZE_DP = 88;
@@ -16,10 +16,10 @@ export function AppIdentity(): ReactElement {
       <RulerTicks />
       <Image aria-hidden source={require('../../../assets/splash-icon.png')} style={styles.logo} />
       <View style={styles.texts}>
-        <Text variant="title" color="onMat">
+        <Text variant="title" color="onMat" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {Constants.expoConfig?.name}
         </Text>
-        <Text variant="caption" color="onMatMuted">
+        <Text variant="caption" color="onMatMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           Version {Constants.expoConfig?.version}
         </Text>
       </View>

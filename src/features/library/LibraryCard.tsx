@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import type { DownloadPolicy, ThumbnailLoader } from './createThumbnailLoader';
 import { formatTag } from './formatTag';
 import { getImageReference, type ImageReference } from './libraryDownloads';
 import type { LibrarySkin } from '../../core/contracts/librarySkin';
 import { Card } from '../../ui/Card';
-import { ModelBadge } from '../../ui/ModelBadge';
+import { SkinCaption } from '../../ui/SkinCaption';
 import { MODEL_LABELS } from '../../ui/skinLabels';
-import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
 import { ThumbnailTile } from '../../ui/ThumbnailTile';
 
 interface LibraryCardProps extends DownloadPolicy {
@@ -65,29 +63,11 @@ export const LibraryCard = memo(function LibraryCard({
       onPress={openPreview}
     >
       <ThumbnailTile uri={uri} style={{ height: tileHeight }} />
-      <View style={styles.caption}>
-        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {skin.title}
-        </Text>
-        <View style={styles.details}>
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.tag}
-          >
-            {formatTag(skin.tags.at(0) ?? '')}
-          </Text>
-          <ModelBadge model={skin.model} />
-        </View>
-      </View>
+      <SkinCaption
+        title={skin.title}
+        detail={formatTag(skin.tags.at(0) ?? '')}
+        model={skin.model}
+      />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  caption: { gap: 2, paddingHorizontal: 10, paddingVertical: SPACING.sm },
-  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  tag: { flex: 1 },
 });

@@ -1,18 +1,14 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useCallback, useRef } from 'react';
-import { Platform, RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, RefreshControl, StyleSheet } from 'react-native';
 
 import { BrowserRefreshControl } from './BrowserRefreshControl';
 import type { DownloadPolicy, ThumbnailLoader } from './createThumbnailLoader';
 import { LibraryCard } from './LibraryCard';
 import type { LibrarySkin } from '../../core/contracts/librarySkin';
 import { CARD_MARGIN_DP } from '../../ui/Card';
-import { MAX_CONTENT_WIDTH, SPACING, useTheme } from '../../ui/theme';
-
-const PREFERRED_COLUMN_WIDTH_DP = 185;
-const TILE_HEIGHT_TO_COLUMN_WIDTH = 1.1;
-/** Keeps a whole card in view on a phone in landscape. */
-const MAX_TILE_HEIGHT_TO_WINDOW_HEIGHT = 0.33;
+import { SPACING, useTheme } from '../../ui/theme';
+import { useSkinGridLayout } from '../../ui/useSkinGridLayout';
 
 interface LibraryGridProps extends DownloadPolicy {
   skins: LibrarySkin[];
@@ -32,14 +28,8 @@ export function LibraryGrid({
   ref,
 }: LibraryGridProps): ReactElement {
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { columnCount, tileHeight } = useSkinGridLayout();
   const scrollOffsetRef = useRef(0);
-  const maxTileHeight =
-    width > MAX_CONTENT_WIDTH ? height * MAX_TILE_HEIGHT_TO_WINDOW_HEIGHT : Infinity;
-  const columnCount = Math.max(2, Math.round(width / PREFERRED_COLUMN_WIDTH_DP));
-  const tileHeight = Math.round(
-    Math.min((width / columnCount) * TILE_HEIGHT_TO_COLUMN_WIDTH, maxTileHeight),
-  );
 
   const renderCard = useCallback<ListRenderItem<LibrarySkin>>(
     ({ item }) => (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../ui/Button';
-import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
+import { CORNER_RADIUS, createThemedStyles, FLOATING_SHADOW, SPACING } from '../../ui/theme';
 
 interface SelectionActionsProps {
   isDisabled: boolean;
@@ -43,5 +43,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
   },
 }));

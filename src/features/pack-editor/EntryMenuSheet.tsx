@@ -2,8 +2,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import Eye from 'lucide-react-native/icons/eye';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -40,8 +40,8 @@ export function EntryMenuSheet({
     <MenuSheet
       title={getEntryTitle(entries[index])}
       items={[
-        { label: 'Preview', icon: Eye, onPress: () => actions.previewEntry(id) },
-        { label: 'Edit copy', icon: Pencil, onPress: () => actions.editCopy(id) },
+        { label: 'Preview', icon: Rotate3d, onPress: () => actions.previewEntry(id) },
+        { label: 'Edit copy', icon: Paintbrush, onPress: () => actions.editCopy(id) },
         createMoveItem('Move to top', ArrowUpToLine, 0),
         createMoveItem('Move up', ArrowUp, Math.max(index - 1, 0)),
         createMoveItem('Move down', ArrowDown, Math.min(index + 1, lastIndex)),

@@ -9,7 +9,7 @@ import type { PackSummary } from '../../core/pack/types';
 import { Card, CARD_MARGIN_DP } from '../../ui/Card';
 import { formatCount, formatTimestamp } from '../../ui/formatting';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 
 interface PackCardProps {
@@ -45,10 +45,10 @@ export function PackCard({ pack, onPress, onOpenMenu }: PackCardProps): ReactEle
         )}
       />
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {title}
         </Text>
-        <Text variant="smallLabel" color="textMuted">
+        <Text variant="smallLabel" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {detail}
         </Text>
       </View>

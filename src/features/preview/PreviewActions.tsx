@@ -73,5 +73,5 @@ export function PreviewActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm, marginTop: 'auto' },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: SPACING.xs },
 });

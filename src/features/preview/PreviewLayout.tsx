@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../../ui/Screen';
-import { createThemedStyles, SPACING } from '../../ui/theme';
+import { StageLayout } from '../../ui/StageLayout';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 
 const SIDE_PANEL_WIDTH_DP = 320;
 const MIN_STAGE_WIDTH_DP = 240;
@@ -11,47 +11,37 @@ const MIN_STAGE_WIDTH_DP = 240;
 interface PreviewLayoutProps {
   header: ReactNode;
   controls: ReactNode;
-  /** The 3D view. It stays mounted when a rotation moves the controls. */
+  /** The 3D view. */
   children: ReactNode;
 }
 
-/** Puts the controls below the 3D view, or beside it on a wide screen. */
+/** Puts the controls below the 3D view, or beside it in landscape. */
 export function PreviewLayout({ header, controls, children }: PreviewLayoutProps): ReactElement {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const isWide = useWindowDimensions().width >= SIDE_PANEL_WIDTH_DP + MIN_STAGE_WIDTH_DP;
+  const { width, height } = useWindowDimensions();
+  const hasSidePanel = width > height && width >= SIDE_PANEL_WIDTH_DP + MIN_STAGE_WIDTH_DP;
   const panel = <View style={styles.controls}>{controls}</View>;
+  const sidePanel = hasSidePanel && (
+    <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sideContent}>
+      {panel}
+    </ScrollView>
+  );
   return (
-    <Screen header={header} footer={!isWide && panel}>
-      <View style={styles.row}>
-        {children}
-        {isWide && (
-          <ScrollView
-            style={styles.sidePanel}
-            contentContainerStyle={[styles.sideContent, { paddingBottom: bottom }]}
-          >
-            {panel}
-          </ScrollView>
-        )}
-      </View>
+    <Screen header={header} footer={!hasSidePanel && panel}>
+      <StageLayout sidePanel={sidePanel}>{children}</StageLayout>
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flex: 1, flexDirection: 'row' },
+const styles = StyleSheet.create({
   controls: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  sidePanel: {
-    flexGrow: 0,
-    width: SIDE_PANEL_WIDTH_DP,
-    borderLeftWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  sidePanel: { flexGrow: 0, width: SIDE_PANEL_WIDTH_DP },
   sideContent: { flexGrow: 1 },
-}));
+});

@@ -21,6 +21,7 @@ import { BackButton, Header } from '../../ui/Header';
 import { HeaderTaskButton } from '../../ui/HeaderTaskButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { MODEL_OPTIONS } from '../../ui/skinLabels';
+import { DENSE_FONT_SCALE } from '../../ui/Text';
 import { createThemedStyles, SPACING } from '../../ui/theme';
 import { useTask } from '../../ui/useTask';
 import { AddToPackSheet } from '../packs';
@@ -72,6 +73,7 @@ export function SkinPreview({ route, skin }: SkinPreviewProps): ReactElement {
               options={MODEL_OPTIONS}
               value={texture.model}
               onChange={selectModel}
+              maxFontSizeMultiplier={DENSE_FONT_SCALE}
               style={styles.toggle}
             />
             <View style={styles.toggle}>
@@ -132,5 +134,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stage: { flex: 1, backgroundColor: colors.stage },
   keepPixels: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm },
   toggles: { flexDirection: 'row', gap: SPACING.sm },
-  toggle: { flex: 1 },
+  // Equal halves, unless large text makes one label need more.
+  toggle: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -9,14 +9,14 @@ import { Card, CARD_MARGIN_DP } from '../../ui/Card';
 import { formatTimestamp } from '../../ui/formatting';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { ModelBadge } from '../../ui/ModelBadge';
+import { SkinCaption } from '../../ui/SkinCaption';
 import { MODEL_LABELS } from '../../ui/skinLabels';
-import { Text } from '../../ui/Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
 import { SkinThumbnail } from '../thumbnails';
 
 interface SkinCardProps {
   skin: SkinSummary;
+  tileHeight: number;
   /** Makes the card a checkbox. */
   isSelected?: boolean;
   onPress: (skin: SkinSummary) => void;
@@ -24,7 +24,13 @@ interface SkinCardProps {
   onOpenMenu?: (skin: SkinSummary) => void;
 }
 
-export function SkinCard({ skin, isSelected, onPress, onOpenMenu }: SkinCardProps): ReactElement {
+export function SkinCard({
+  skin,
+  tileHeight,
+  isSelected,
+  onPress,
+  onOpenMenu,
+}: SkinCardProps): ReactElement {
   const styles = useStyles();
   const { skinRepository, playLightHaptic } = useServices();
   const modifiedText = formatTimestamp(skin.updatedAt);
@@ -37,7 +43,6 @@ export function SkinCard({ skin, isSelected, onPress, onOpenMenu }: SkinCardProp
   return (
     <Card
       testID="skin-card"
-
       aria-label={skin.name}
       isChecked={isSelected}
       accessibilityHint={`${MODEL_LABELS[skin.model]}, ${modifiedText}`}
@@ -58,19 +63,9 @@ export function SkinCard({ skin, isSelected, onPress, onOpenMenu }: SkinCardProp
         recordId={skin.id}
         checksum={skin.checksum}
         loadTexture={() => skinRepository.getSkin(skin.id)}
-        style={styles.tile}
+        style={{ height: tileHeight }}
       />
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
-          {skin.name}
-        </Text>
-        <View style={styles.details}>
-          <Text variant="smallLabel" color="textMuted" style={styles.date}>
-            {modifiedText}
-          </Text>
-          <ModelBadge model={skin.model} />
-        </View>
-      </View>
+      <SkinCaption title={skin.name} detail={modifiedText} model={skin.model} />
       {isSelected !== undefined && (
         <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
           {isSelected && <Icon source={Check} color="onSelected" size={18} />}
@@ -81,16 +76,6 @@ export function SkinCard({ skin, isSelected, onPress, onOpenMenu }: SkinCardProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tile: { aspectRatio: 0.9 },
-  texts: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.sm },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
-  date: { flexShrink: 1 },
   checkbox: {
     position: 'absolute',
     top: SPACING.sm,

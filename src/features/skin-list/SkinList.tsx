@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SkinCard } from './SkinCard';
 import type { SkinSelection } from './skinSelection';
@@ -19,6 +19,7 @@ import { formatCount } from '../../ui/formatting';
 import { LoadingState } from '../../ui/LoadingState';
 import { SearchField } from '../../ui/SearchField';
 import { SPACING } from '../../ui/theme';
+import { useSkinGridLayout } from '../../ui/useSkinGridLayout';
 
 const INITIAL_ROW_LIMIT = 40;
 
@@ -49,13 +50,13 @@ export function SkinList({
   selection,
   toolbar,
   emptyState,
-  maxWidth = Infinity,
+  maxWidth,
   bottomPadding = SPACING.sm,
   onPressSkin,
   onOpenSkinMenu,
 }: SkinListProps): ReactElement {
   const { skinRepository } = useServices();
-  const { width, height } = useWindowDimensions();
+  const { columnCount, tileHeight } = useSkinGridLayout(maxWidth);
   const [limit, setLimit] = useState(INITIAL_ROW_LIMIT);
   const { data, error, mutate } = useStoredData(
     ['skinList', searchText, sortOrder, excludedSkinId, limit],
@@ -105,9 +106,6 @@ export function SkinList({
     onChangeSearchText(text);
   }
 
-  // In a short window, narrower cards keep a whole row visible.
-  const minCellWidth = height < 500 ? 160 : 190;
-  const columnCount = Math.max(2, Math.floor(Math.min(width, maxWidth) / minCellWidth));
   return (
     <FlashList
       ref={listRef}
@@ -117,6 +115,7 @@ export function SkinList({
       renderItem={({ item }) => (
         <SkinCard
           skin={item}
+          tileHeight={tileHeight}
           isSelected={selection?.has(item.id)}
           onPress={onPressSkin}
           onOpenMenu={onOpenSkinMenu}

@@ -27,7 +27,7 @@ export function HsvPicker({ color, height, onChange }: HsvPickerProps): ReactEle
         accessibilityLabel="Saturation and brightness"
         style={{ height: height - MIN_TARGET_SIZE - SPACING.md, borderRadius: CORNER_RADIUS }}
       />
-      <HueSlider accessibilityLabel="Hue" style={styles.slider} />
+      <HueSlider boundedThumb accessibilityLabel="Hue" style={styles.slider} />
     </ColorPicker>
   );
 }
