@@ -119,8 +119,8 @@ for (const mode of ['3d', '2d'] as const) {
     );
     expect(collectColors(pixels, regions.brushAndLine)).toEqual(new Set([0x0000ffff]));
     expect(collectColors(pixels, regions.eraser)).toEqual(new Set([OPAQUE_BLACK]));
-    expect(collectColors(pixels, regions.darken)).toEqual(new Set([0xf2f2f2ff]));
-    expect(collectColors(pixels, regions.lighten)).toEqual(new Set([0x0d0d0dff]));
+    expect(collectColors(pixels, regions.darken)).toEqual(new Set([0xf0f0f0ff]));
+    expect(collectColors(pixels, regions.lighten)).toEqual(new Set([0x0f0f0fff]));
     expect(collectColors(pixels, regions.noise).size).toBeGreaterThan(1);
   });
 

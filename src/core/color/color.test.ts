@@ -1,8 +1,9 @@
-import { GRID_COLORS, writePixelGrid } from '../../../test/pixelGrid';
-import { createBlankPixels } from '../skin/pixels';
 import { formatHexColor, parseHexColor } from './hexColor';
 import { listSkinColors } from './listSkinColors';
 import { sampleImageColor } from './sampleImageColor';
+import { shadeColor } from './shadeColor';
+import { GRID_COLORS, writePixelGrid } from '../../../test/pixelGrid';
+import { createBlankPixels } from '../skin/pixels';
 
 test.each(['#00FFAA', '00ffaa', ' #0fA ', '0fa\n', '＃００ｆｆａａ'])(
   'parseHexColor reads %j',
@@ -25,6 +26,16 @@ test('listSkinColors keeps the most used mapped colors, grays first and then by 
   const { W, R, B } = GRID_COLORS;
   expect(listSkinColors({ pixels, model: 'classic' }, 3)).toEqual([W, R, B]);
 });
+
+test.each([0xfbdcc2ff, 0xf7c531ff, 0x7cc8f5ff])(
+  'shadeColor darkens every channel of the bright color %i',
+  (color) => {
+    const shadow = shadeColor(color, -6);
+    for (const shift of [24, 16, 8]) {
+      expect((shadow >>> shift) & 0xff).toBeLessThan(((color >>> shift) & 0xff) - 8);
+    }
+  },
+);
 
 test('sampleImageColor is opaque, and null on a transparent pixel or outside the image', () => {
   const image = { width: 1, height: 2, pixels: new Uint8Array([9, 9, 9, 0, 200, 2, 3, 50]) };

@@ -2,7 +2,7 @@ import { getBrushFootprint } from './brushFootprint';
 import type { Tool } from './types';
 import { shadeColor } from '../../color/shadeColor';
 
-const LIGHTNESS_STEP_PERCENT = 5;
+const BRIGHTNESS_STEP_PERCENT = 6;
 
 export const shadeTool: Tool = {
   usesColor: false,
@@ -10,7 +10,7 @@ export const shadeTool: Tool = {
   onMove(stroke, hit) {
     const sign = stroke.settings.shadeDirection === 'lighten' ? 1 : -1;
     stroke.paintPixels(getBrushFootprint(stroke, hit), (color) =>
-      shadeColor(color, sign * LIGHTNESS_STEP_PERCENT),
+      shadeColor(color, sign * BRIGHTNESS_STEP_PERCENT),
     );
   },
 };

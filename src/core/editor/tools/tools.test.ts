@@ -14,7 +14,7 @@ function readColor(driver, faceName, column, row) {
   return getPixelColor(driver.editor.getTexture().pixels, pixelIndex);
 }
 
-const convertToHsl = (color) => colord(formatHexColor(color)).toHsl();
+const convertToHsv = (color) => colord(formatHexColor(color)).toHsv();
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -202,15 +202,15 @@ describe.each(SKIN_MODELS)('%s', (model) => {
 
   describe('shade', () => {
     test.each([
-      ['lighten', { minHue: 1, maxHue: 5, lightness: 55 }],
-      ['darken', { minHue: 355, maxHue: 359, lightness: 45 }],
-    ])('%s shifts lightness and hue once per stroke', (shadeDirection, expected) => {
+      ['lighten', { minHue: 1, maxHue: 5, s: 91, v: 100 }],
+      ['darken', { minHue: 355, maxHue: 359, s: 100, v: 94 }],
+    ])('%s shifts brightness and hue once per stroke', (shadeDirection, expected) => {
       const driver = createDriver({ tool: 'shade', shadeDirection }, { 'leftArm.back': 'RR' });
       driver.beginStroke('leftArm.back', 0, 0).extendStroke('leftArm.back', 1, 0);
       driver.extendStroke('leftArm.back', 0, 0).commitStroke();
 
-      const { h, l } = convertToHsl(readColor(driver, 'leftArm.back', 0, 0));
-      expect(l).toBe(expected.lightness);
+      const { h, s, v } = convertToHsv(readColor(driver, 'leftArm.back', 0, 0));
+      expect([s, v]).toEqual([expected.s, expected.v]);
       expect(h).toBeGreaterThanOrEqual(expected.minHue);
       expect(h).toBeLessThanOrEqual(expected.maxHue);
     });
@@ -222,7 +222,7 @@ describe.each(SKIN_MODELS)('%s', (model) => {
       ).tapPixel('head.front', 0, 0);
 
       expect(driver.readGrid('head.front', 8, 2)).toEqual(parsePixelGrid('?.R..W?? ........'));
-      expect(readColor(driver, 'head.front', 7, 0)).toBe(0xf2f2f2ff);
+      expect(readColor(driver, 'head.front', 7, 0)).toBe(0xf0f0f0ff);
     });
   });
 
@@ -233,21 +233,26 @@ describe.each(SKIN_MODELS)('%s', (model) => {
     });
 
     test('a higher variation gives a wider range of opaque tones', () => {
-      const lightnessRanges = NOISE_VARIATIONS.map((noiseVariation) => {
-        const driver = createDriver({ tool: 'noise', brushSize: 4, noiseVariation });
+      const brightnessRanges = NOISE_VARIATIONS.map((noiseVariation) => {
+        const driver = createDriver({
+          tool: 'noise',
+          color: 0x804020ff,
+          brushSize: 4,
+          noiseVariation,
+        });
         const colors = driver
           .tapPixel('body.front', 1, 1)
           .listChangedPixels()
           .map((pixelIndex) => getPixelColor(driver.editor.getTexture().pixels, pixelIndex));
         expect(colors.map((color) => color & 0xff)).toEqual(Array(16).fill(255));
-        const lightnesses = colors.map((color) => convertToHsl(color).l);
-        return [Math.min(...lightnesses), Math.max(...lightnesses)];
+        const brightnesses = colors.map((color) => convertToHsv(color).v);
+        return [Math.min(...brightnesses), Math.max(...brightnesses)];
       });
 
-      expect(lightnessRanges).toEqual([
-        [47, 53],
-        [44, 56],
-        [38, 62],
+      expect(brightnessRanges).toEqual([
+        [46, 54],
+        [42, 58],
+        [36, 64],
       ]);
     });
 
