@@ -1,12 +1,14 @@
 import { useState } from 'react';
 
 import { createPngDataUri } from '../../../core/png/createPngDataUri';
-import { decodePng, type RgbaImage } from '../../../core/png/pngCodec';
+import { enlargeImage } from '../../../core/png/enlargeImage';
+import { decodePng, encodePng, type RgbaImage } from '../../../core/png/pngCodec';
 import type { ImageOrigin } from '../../../platform/types';
 import { useServices } from '../../../services/useServices';
 import { useTask } from '../../../ui/useTask';
 
 const MAX_SIDE_PX = 512;
+const MIN_ENLARGEMENT_FACTOR = 4;
 
 export interface ReferenceImage extends RgbaImage {
   uri: string;
@@ -18,6 +20,15 @@ interface ReferenceImageState {
   closeImage: () => void;
 }
 
+/** Image views interpolate when they enlarge, which would blur pixel art such as another skin. */
+function createReferenceImage(png: Uint8Array): ReferenceImage {
+  const image = decodePng(png);
+  const factor = Math.floor(MAX_SIDE_PX / Math.max(image.width, image.height));
+  const displayedPng =
+    factor >= MIN_ENLARGEMENT_FACTOR ? encodePng(enlargeImage(image, factor)) : png;
+  return { ...image, uri: createPngDataUri(displayedPng) };
+}
+
 export function useReferenceImage(): ReferenceImageState {
   const { filePicker } = useServices();
   const { runTask } = useTask();
@@ -27,7 +38,7 @@ export function useReferenceImage(): ReferenceImageState {
     pickImage: (origin) =>
       void runTask('Opening picture', async () => {
         const png = await filePicker.pickScaledImage(origin, MAX_SIDE_PX);
-        if (png) setImage({ ...decodePng(png), uri: createPngDataUri(png) });
+        if (png) setImage(createReferenceImage(png));
       }),
     closeImage: () => setImage(null),
   };
