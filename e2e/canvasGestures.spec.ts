@@ -1,4 +1,10 @@
-import { getPixelPoint, readScreenColors, tapPixel, tapWithFingers } from './support/canvas';
+import {
+  flingAndTap,
+  getPixelPoint,
+  readScreenColors,
+  tapPixel,
+  tapWithFingers,
+} from './support/canvas';
 import { getRadio, getSwitch } from './support/editor';
 import { openFixtureEditor } from './support/fixtureEditor';
 import { waitUntilGlIdle } from './support/glInstrumentation';
@@ -100,12 +106,14 @@ test('the gizmo orbits and turns to a side, and one tap zooms the 2D view to a p
   page,
 }) => {
   const { listChangedPixels } = await openFixtureEditor(page);
-  const touch = await createTouchDriver(page);
   const gizmo = getButton(page, 'Turn view');
   const points = await getModelPoints(page, [[10, 10]]);
   const initialColors = await readScreenColors(page, points);
   const { x, y } = await gizmo.boundingBox();
-  await touch.dragFinger([40, 20, 0, -40].map((offset) => ({ x: x + offset, y: y + 20 })));
+  const path = [30, 0, -30, -60, -90].map((offset) => ({ x: x + offset, y: y + 20 }));
+  const toolBox = await getRadio(page, 'Line').boundingBox();
+  await flingAndTap(page, path, { x: toolBox.x + 20, y: toolBox.y + 20 });
+  await expect(getRadio(page, 'Line')).toBeChecked();
   expect(await readScreenColors(page, points)).not.toEqual(initialColors);
 
   await gizmo.tap();

@@ -28,13 +28,18 @@ test('the hex field, the HSV picker and the presets each set the paint color', a
       await page.keyboard.press('Enter');
       await expect(page.getByText('Use 3 or 6 digits')).toBeVisible();
       await page.getByLabel('Hex color').fill(' 00f ');
+      await page.keyboard.press('Enter');
     },
-    () => page.getByLabel('Saturation and brightness').tap(),
+    async () => {
+      await page.getByLabel('Saturation and brightness').tap();
+      await getSheetButton(page, 'Close').tap();
+    },
     async () => {
       await getRadio(page, 'Presets').tap();
       await getRadio(page, '#FFE0C8').tap();
     },
     async () => {
+      await expect(getRadio(page, 'Presets')).toBeChecked();
       await getRadio(page, 'My colors').tap();
       await page.getByLabel('In this skin').getByLabel('#0000FF').tap();
     },
@@ -42,7 +47,7 @@ test('the hex field, the HSV picker and the presets each set the paint color', a
   for (const [index, chooseColor] of colorChoices.entries()) {
     await getButton(page, /^Current color/).tap();
     await chooseColor();
-    await getSheetButton(page, 'Close').tap();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await waitUntilGlIdle(page);
     await tapPixel(page, { mode: '3d', x: 9 + index, y: 12 });
   }
@@ -95,9 +100,12 @@ test('an isolated arm exposes its inner face, and symmetry paints the hidden arm
   await createBlankSkin(page);
   await page.getByRole('switch', { name: 'Symmetry' }).tap();
   await getButton(page, 'Body parts').tap();
+  const diagram = await page.getByLabel('Visible body parts').boundingBox();
+  const viewport = await page.getByTestId('editor-viewport').boundingBox();
+  expect(viewport.x).toBeGreaterThan(diagram.x + diagram.width);
   await page.getByRole('checkbox', { name: 'Right arm' }).tap();
   await getButton(page, 'Turn view').tap();
-  await getButton(page, 'Left view').tap();
+  await getButton(page, 'Inside view').tap();
   await waitUntilGlIdle(page);
   await tapPixel(page, { mode: '3d', x: 49, y: 25, isolatedPart: 'rightArm', side: 'left' });
 

@@ -32,16 +32,20 @@ test.beforeEach(({ page }) => openEditor(page, ORIGINAL.pixels));
 test('strokes, history and settings survive a reload once the header says Saved', async ({
   page,
 }) => {
-  const radioNames = ['2D', 'Line', '#3578E5'];
+  const radioNames = ['Line', '#3578E5'];
   const switchNames = ['Symmetry', 'Pixel grid', 'Show outer layer'];
   await tapRadios(page, ...radioNames);
+  await expect(page.getByText('Outer hidden')).toBeVisible();
   for (const name of switchNames) await getSwitch(page, name).tap();
+  await expect(page.getByText('Outer hidden')).toBeHidden();
+  await tapRadios(page, '2D');
   await drawStroke(page, '2d', [9, 9], [10, 9]);
   await expect(getButton(page, 'Undo')).toBeEnabled();
   await waitUntilSaved(page);
   await page.reload();
 
-  for (const name of radioNames) await expect(getRadio(page, name)).toBeChecked();
+  for (const name of ['2D', ...radioNames]) await expect(getRadio(page, name)).toBeChecked();
+  await tapRadios(page, '3D');
   for (const name of switchNames) await expect(getSwitch(page, name)).toBeChecked();
   expect(await exportChangedIndices(page)).toEqual([9, 10, 13, 14].map((x) => getPixelIndex(x, 9)));
 
@@ -82,6 +86,12 @@ test('the model switch converts the arms, restores them, or keeps the pixels', a
 
   await getButton(page, 'Undo').tap();
   expect(await exportChangedIndices(page)).toEqual([]);
+
+  await switchModel(page, 'Slim');
+  await getButton(page, 'More').tap();
+  await expect(page.getByTestId('snackbar')).toBeHidden();
+  await getSheetButton(page, 'Keep pixels').tap();
+  expect(await exportChangedIndices(page, keptPixels)).toEqual([]);
 });
 
 test('keyboard shortcuts act on the editor, but not while a sheet is open', async ({ page }) => {

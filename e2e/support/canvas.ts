@@ -71,6 +71,25 @@ export async function tapWithFingers(page: Page, points: Point[]) {
   });
 }
 
+/** Drags through `path` fast enough to fling, then taps. Timestamps fix the speed on any machine. */
+export async function flingAndTap(page: Page, [start, ...path]: Point[], tapPoint: Point) {
+  const session = await page.context().newCDPSession(page);
+  let timestamp = Date.now() / 1000;
+  const dispatchTouch = (type, touchPoints: Point[]) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: (timestamp += 0.012),
+    });
+  await dispatchTouch('touchStart', [start]);
+  for (const point of path) await dispatchTouch('touchMove', [point]);
+  await Promise.all([
+    dispatchTouch('touchEnd', []),
+    dispatchTouch('touchStart', [tapPoint]),
+    dispatchTouch('touchEnd', []),
+  ]);
+}
+
 export async function waitForAnimationFrames(page: Page, frameCount: number) {
   await page.evaluate(async (count) => {
     for (let index = 0; index < count; index++) await new Promise(requestAnimationFrame);

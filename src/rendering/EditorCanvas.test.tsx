@@ -71,6 +71,7 @@ function renderEditorCanvas() {
       hiddenParts={[]}
       topInset={0}
       bottomInset={0}
+      leftInset={0}
       onUndoGesture={onUndoGesture}
     />,
   );

@@ -14,9 +14,10 @@ import { SPACING, useTheme } from '../ui/theme';
 
 interface EditorCanvasProps extends DisplayOptions {
   paintTarget: PaintTarget;
-  /** Heights, in dp, that controls or a panel cover. The camera frames the rest. */
+  /** Margins, in dp, that controls or a panel cover. The camera frames the rest. */
   topInset: number;
   bottomInset: number;
+  leftInset: number;
   /** A two-finger tap. */
   onUndoGesture: () => void;
   /** A three-finger tap. */
@@ -24,7 +25,7 @@ interface EditorCanvasProps extends DisplayOptions {
 }
 
 /** Space at the lower left for the screen's body part control. */
-const PART_CONTROL_WIDTHS_DP = { buttonOnly: 60, withShowAll: 164 };
+const PART_CONTROL_WIDTH_DP = 60;
 
 /**
  * The paint surface, with its view controls at the lower right. It fills its parent. A new
@@ -40,6 +41,7 @@ export function EditorCanvas({
   hiddenParts,
   topInset: top,
   bottomInset: bottom,
+  leftInset: left,
   onUndoGesture,
   onRedoGesture,
 }: EditorCanvasProps): ReactElement {
@@ -78,7 +80,7 @@ export function EditorCanvas({
       hiddenParts,
     });
   }, [controller, model, mode, layer, isOuterVisible, isGridVisible, hiddenParts]);
-  useEffect(() => controller.setInsets({ top, bottom }), [controller, top, bottom]);
+  useEffect(() => controller.setInsets({ top, bottom, left }), [controller, top, bottom, left]);
   useEffect(() => {
     cameras.frameSubject('3d', getEditorSubject('3d', model, 'outer', isolatedPart));
   }, [cameras, model, isolatedPart]);
@@ -86,7 +88,6 @@ export function EditorCanvas({
     cameras.frameSubject('2d', getEditorSubject('2d', model, zoomedLayer, zoomRequest.bodyPart));
   }, [cameras, model, zoomedLayer, zoomRequest]);
 
-  const paddingLeft = PART_CONTROL_WIDTHS_DP[hiddenParts.length > 0 ? 'withShowAll' : 'buttonOnly'];
   return (
     <GlSurface
       testID="editor-canvas"
@@ -95,9 +96,9 @@ export function EditorCanvas({
       machine={controller.machine}
     >
       {mode === '2d' && <PartLabels cameras={cameras} model={model} layer={layer} />}
-      <View testID="editor-viewport" style={[styles.viewport, { top, bottom, paddingLeft }]}>
+      <View testID="editor-viewport" style={[styles.viewport, { top, bottom, left }]}>
         {mode === '3d' ? (
-          <OrbitGizmo cameras={cameras} />
+          <OrbitGizmo cameras={cameras} isolatedPart={isolatedPart} />
         ) : (
           <PartZoomBar
             zoomedPart={zoomRequest.bodyPart}
@@ -113,11 +114,11 @@ export function EditorCanvas({
 const styles = StyleSheet.create({
   viewport: {
     position: 'absolute',
-    left: 0,
     right: 0,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     padding: SPACING.sm,
+    paddingLeft: PART_CONTROL_WIDTH_DP,
     pointerEvents: 'box-none',
   },
 });

@@ -14,6 +14,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Floats at the lower right. Lists need `FLOATING_ACTION_CLEARANCE` of bottom padding. */
   floatingAction?: ReactNode;
+  /** Raises the snackbar and the floating action by this many dp. */
+  overlayInset?: number;
   /** Shrinks the screen above the keyboard. Leave it off where a GL view must keep its size. */
   avoidsKeyboard?: boolean;
   children: ReactNode;
@@ -25,6 +27,7 @@ export function Screen({
   header,
   footer,
   floatingAction,
+  overlayInset = 0,
   avoidsKeyboard = false,
   children,
 }: ScreenProps): ReactElement {
@@ -39,7 +42,7 @@ export function Screen({
       {header}
       <View style={[styles.content, sideInsets]}>
         {children}
-        <View style={[styles.overlay, { left, right }]}>
+        <View style={[styles.overlay, { left, right, bottom: overlayInset }]}>
           {isFocused && !hasOpenSheet && <SnackbarOutlet />}
           {floatingAction ? <View style={styles.floatingAction}>{floatingAction}</View> : null}
         </View>
@@ -56,7 +59,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flex: 1 },
   overlay: {
     position: 'absolute',
-    bottom: 0,
     padding: SPACING.lg,
     gap: SPACING.md,
     pointerEvents: 'box-none',

@@ -62,7 +62,7 @@ export function SnackbarOutlet(): ReactElement | null {
   if (!message) return null;
   const { title, detail, action } = message;
   return (
-    <View role="alert" testID="snackbar" style={styles.snackbar}>
+    <View role="alert" testID="snackbar" style={[styles.snackbar, action && styles.fullWidth]}>
       <View style={styles.texts}>
         <Text variant="label" color="onInverse">
           {title}
@@ -96,7 +96,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
-    width: '100%',
     maxWidth: 480,
     borderWidth: 1,
     borderColor: colors.borderStrong,
@@ -104,8 +103,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
     pointerEvents: 'box-none',
   },
+  fullWidth: { width: '100%' },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'none',

@@ -1,4 +1,4 @@
-import { projectPosition } from './cameraView';
+import { getFacingSide, projectPosition } from './cameraView';
 import { DragInertia } from './DragInertia';
 import { EditorCameras } from './EditorCameras';
 import { getEditorSubject } from './framing';
@@ -18,6 +18,15 @@ function createCameras(mode, isMotionReduced = false) {
 function isInside({ x, y }, rect) {
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }
+
+test.each([
+  [-0.46, 0.3, 'front'],
+  [-1, 0.3, 'right'],
+  [1 + 2 * Math.PI, 0, 'left'],
+  [3, -1, 'bottom'],
+])('yaw %d and pitch %d face the %s side', (yaw, pitch, expected) => {
+  expect(getFacingSide({ yaw, pitch })).toBe(expected);
+});
 
 describe.each(['3d', '2d'])('the %s camera', (mode) => {
   test.each([null, ...BODY_PARTS])('frames the subject %s tightly', (bodyPart) => {

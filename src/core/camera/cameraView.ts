@@ -5,7 +5,7 @@ import {
   type Point,
   type Vector,
 } from '../geometry/vectors';
-import type { FaceSide } from '../skin/types';
+import { FACE_SIDES, type FaceSide } from '../skin/types';
 
 /** In radians. Zero faces the front; positive values move the camera to +x and up. */
 export interface Orientation {
@@ -47,6 +47,15 @@ export function getViewAxes({ yaw, pitch }: Orientation): ViewAxes {
     up: [-sin(pitch) * sin(yaw), cos(pitch), -sin(pitch) * cos(yaw)],
     backward: [cos(pitch) * sin(yaw), sin(pitch), cos(pitch) * cos(yaw)],
   };
+}
+
+/** Returns the side whose normal points most nearly at the camera. */
+export function getFacingSide(orientation: Orientation): FaceSide {
+  const { backward } = getViewAxes(orientation);
+  const cosines = FACE_SIDES.map((side) =>
+    getDotProduct(getViewAxes(SIDE_ORIENTATIONS[side]).backward, backward),
+  );
+  return FACE_SIDES[cosines.indexOf(Math.max(...cosines))];
 }
 
 /** Returns the dp per model unit at the depth of `position`. */

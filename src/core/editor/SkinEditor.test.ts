@@ -57,17 +57,17 @@ describe('strokes', () => {
     expect(driver.editor.getFootprint(hit)).toEqual([hit.pixelIndex]);
   });
 
-  test('recent colors list the latest painted colors and keep their order on reuse', () => {
+  test('a reused recent color moves to the front only from outside the palette row', () => {
     const driver = createBlankDriver();
     const colors = Array.from(
       { length: MAX_RECENT_COLOR_COUNT + 1 },
       (_, index) => index * 256 + 255,
     );
-    for (const color of [...colors, colors[3]]) {
+    for (const color of [...colors, colors[1], colors.at(-2)]) {
       driver.updateSettings({ color }).tapPixel('head.front', 0, 0);
     }
 
-    expect(driver.getSettings().recentColors).toEqual(colors.slice(1).reverse());
+    expect(driver.getSettings().recentColors).toEqual([colors[1], ...colors.slice(2).reverse()]);
   });
 });
 

@@ -165,11 +165,17 @@ export class SkinEditor implements PaintTarget {
     this.replaceTexture(isSwitchingBack ? texture : convertArms(texture, model));
   }
 
+  /** Returns the last edit if it is a model switch that changed pixels. */
+  findArmConversion(): Patch | null {
+    const patch = this.getHistory().undoStack.at(-1);
+    return patch && isModelChange(patch) && patch.entries.length > 0 ? patch : null;
+  }
+
   /** If the last edit is a model switch, replaces it with one that changes no pixel. */
   revertArmConversion(): void {
     this.interruptStroke();
-    const patch = this.getHistory().undoStack.at(-1);
-    if (!patch || !isModelChange(patch)) return;
+    const patch = this.findArmConversion();
+    if (!patch) return;
     this.undoEdit();
     this.replaceTexture({ pixels: this.createSnapshot().pixels, model: patch.modelAfter });
   }

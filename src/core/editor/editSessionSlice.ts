@@ -4,6 +4,7 @@ import {
   DEFAULT_SETTINGS,
   type EditorSettings,
   MAX_RECENT_COLOR_COUNT,
+  PALETTE_RECENT_COLOR_COUNT,
   type ToolId,
 } from './editorSettings';
 import type { Patch } from './patch';
@@ -64,9 +65,11 @@ const editSessionSlice = createSlice({
       settings.color = color;
       settings.tool = settings.paintTool;
     },
-    /** A listed color keeps its index, so swatches do not move while the user alternates them. */
+    /** A color in the palette row keeps its index, so alternating colors moves no swatch. */
     addRecentColor({ settings: { recentColors } }, { payload: color }: PayloadAction<Color>) {
-      if (recentColors.includes(color)) return;
+      const index = recentColors.indexOf(color);
+      if (index >= PALETTE_RECENT_COLOR_COUNT) recentColors.splice(index, 1);
+      else if (index >= 0) return;
       recentColors.unshift(color);
       recentColors.splice(MAX_RECENT_COLOR_COUNT);
     },

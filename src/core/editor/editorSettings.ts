@@ -19,6 +19,8 @@ export const NOISE_VARIATIONS = ['low', 'medium', 'high'] as const;
 export type NoiseVariation = (typeof NOISE_VARIATIONS)[number];
 
 export const MAX_RECENT_COLOR_COUNT = 14;
+/** The most recent colors that the palette row shows before its presets. */
+export const PALETTE_RECENT_COLOR_COUNT = 5;
 
 /** The settings that all skins share and that are stored between launches. */
 export interface EditorSettings {

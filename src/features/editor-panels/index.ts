@@ -1,5 +1,5 @@
-export { BodyPartsControl } from './body-parts/BodyPartsControl';
-export { ColorSheet } from './color/ColorSheet';
+export { BodyPartsControl, EXPANDED_BODY_PARTS_WIDTH_DP } from './body-parts/BodyPartsControl';
+export { ColorSheet, type ColorTab } from './color/ColorSheet';
 export { ColorSwatch } from './color/ColorSwatch';
 export { ReferencePanel } from './reference/ReferencePanel';
 export { useReferenceImage } from './reference/useReferenceImage';

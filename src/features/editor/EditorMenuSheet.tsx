@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { type MenuItem, MenuRow } from '../../ui/MenuSheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
-import { MODEL_OPTIONS } from '../../ui/skinLabels';
+import { MODEL_LABELS, MODEL_OPTIONS } from '../../ui/skinLabels';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useSheetChoice } from '../../ui/useSheetChoice';
@@ -22,6 +23,8 @@ interface EditorMenuSheetProps {
   model: SkinModel;
   autosaver: Autosaver;
   onChangeModel: (model: SkinModel) => void;
+  /** Null unless the last edit converted the arms. */
+  onKeepPixels: (() => void) | null;
   onOpenSheet: (sheetId: SkinEditId | 'rename') => void;
   onOpenPreview: () => void;
   /** Also called just before the chosen action. */
@@ -33,6 +36,7 @@ export function EditorMenuSheet({
   model,
   autosaver,
   onChangeModel,
+  onKeepPixels,
   onOpenSheet,
   onOpenPreview,
   onDismiss,
@@ -62,6 +66,14 @@ export function EditorMenuSheet({
             style={styles.modelControl}
           />
         </View>
+        {onKeepPixels && (
+          <MenuRow
+            label="Keep pixels"
+            detail={`Stay ${MODEL_LABELS[model]}, without redrawing the arms`}
+            icon={Undo2}
+            onPress={() => commitChoice(onKeepPixels)}
+          />
+        )}
         {items.map((item) => (
           <MenuRow key={item.label} {...item} onPress={() => commitChoice(item.onPress)} />
         ))}

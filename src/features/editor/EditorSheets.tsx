@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { EditorMenuSheet } from './EditorMenuSheet';
 import type { OpenSession } from './session/createSessionManager';
@@ -7,7 +7,7 @@ import { useEditorActions, useSessionValue, useSetting } from './session/session
 import { useModelSwitch } from './useModelSwitch';
 import type { SkinTexture } from '../../core/skin/types';
 import type { ImageOrigin } from '../../platform/types';
-import { ColorSheet, type SkinEditId, SkinEditSheet } from '../editor-panels';
+import { ColorSheet, type ColorTab, type SkinEditId, SkinEditSheet } from '../editor-panels';
 import { ExportSkinSheet } from '../skin-export';
 import { RenameSkinSheet } from '../skin-rename';
 
@@ -46,6 +46,7 @@ export function EditorSheets({
   const color = useSetting('color');
   const recentColors = useSetting('recentColors');
   const layer = useSessionValue(editor, (session) => session.layer);
+  const [colorTab, setColorTab] = useState<ColorTab>('hsv');
   if (!sheet) return null;
 
   switch (sheet.id) {
@@ -56,6 +57,7 @@ export function EditorSheets({
           model={sheet.texture.model}
           autosaver={autosaver}
           onChangeModel={switchModel}
+          onKeepPixels={editor.findArmConversion() && (() => editor.revertArmConversion())}
           onOpenSheet={onOpenSheet}
           onOpenPreview={() =>
             router.navigate({ pathname: '/preview', params: { source: 'local', id: skinId } })
@@ -69,7 +71,9 @@ export function EditorSheets({
           color={color}
           recentColors={recentColors}
           texture={sheet.texture}
+          tab={colorTab}
           onChange={setColor}
+          onTabChange={setColorTab}
           onOpenReference={onOpenReference}
           onHeightChange={onColorSheetHeightChange}
           onDismiss={onDismiss}

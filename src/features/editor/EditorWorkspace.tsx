@@ -8,6 +8,7 @@ import { PaintSurface } from './PaintSurface';
 import type { OpenSession } from './session/createSessionManager';
 import { useEditorActions } from './session/sessionHooks';
 import { Toolbar } from './toolbar/Toolbar';
+import { useFlingSuppression } from './useFlingSuppression';
 import { useKeyboardShortcuts } from './useKeyboardShortcuts';
 import { useServices } from '../../services/useServices';
 import { Screen } from '../../ui/Screen';
@@ -16,6 +17,9 @@ import { ReferencePanel, useReferenceImage } from '../editor-panels';
 
 /** Leaves the canvas at least the width of the smallest phone. */
 const MIN_SIDE_TOOLBAR_SCREEN_WIDTH = 640;
+
+/** Keeps a snackbar, and above all its action, off the orbit gizmo and the body part control. */
+const SNACKBAR_INSET_DP = 88;
 
 /** Lays out the editor for an open skin. */
 export function EditorWorkspace({ session }: { session: OpenSession }): ReactElement {
@@ -40,6 +44,7 @@ export function EditorWorkspace({ session }: { session: OpenSession }): ReactEle
   );
   const openColorSheet = useCallback(() => openSheet('color'), [openSheet]);
   useKeyboardShortcuts(editor, () => openSheet('export'));
+  useFlingSuppression();
 
   const toolbar = (
     <Toolbar
@@ -53,6 +58,7 @@ export function EditorWorkspace({ session }: { session: OpenSession }): ReactEle
 
   return (
     <Screen
+      overlayInset={SNACKBAR_INSET_DP + (isWide ? safeAreaBottom : 0)}
       header={
         <EditorHeader
           name={name}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { AutosaveFailureNotice } from './autosaveIndicators';
@@ -8,7 +8,7 @@ import { useHistoryActions } from './useHistoryActions';
 import { ViewControls } from './ViewControls';
 import { EditorCanvas } from '../../rendering/EditorCanvas';
 import { createThemedStyles, MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
-import { BodyPartsControl } from '../editor-panels';
+import { BodyPartsControl, EXPANDED_BODY_PARTS_WIDTH_DP } from '../editor-panels';
 
 const TOP_INSET = SPACING.sm + MIN_TARGET_SIZE;
 
@@ -35,6 +35,7 @@ export function PaintSurface({
   const isGridVisible = useSetting('isGridVisible');
   const layer = useSessionValue(editor, (session) => session.layer);
   const hiddenParts = useSessionValue(editor, (session) => session.hiddenParts);
+  const [isDiagramOpen, setIsDiagramOpen] = useState(false);
   return (
     <View style={styles.surface}>
       <EditorCanvas
@@ -47,6 +48,7 @@ export function PaintSurface({
         hiddenParts={hiddenParts}
         topInset={TOP_INSET}
         bottomInset={bottomInset}
+        leftInset={isDiagramOpen ? EXPANDED_BODY_PARTS_WIDTH_DP : 0}
         onUndoGesture={undoWithNotice}
         onRedoGesture={redoWithNotice}
       />
@@ -56,6 +58,8 @@ export function PaintSurface({
       </View>
       <BodyPartsControl
         hiddenParts={hiddenParts}
+        isExpanded={isDiagramOpen}
+        onExpandedChange={setIsDiagramOpen}
         onChange={(parts) => updatePaintScope({ skinId: editor.skinId, hiddenParts: parts })}
       />
       {children}

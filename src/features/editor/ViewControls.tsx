@@ -4,6 +4,7 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HiddenOuterNotice } from './HiddenOuterNotice';
 import { useEditorActions, useSessionValue, useSetting } from './session/sessionHooks';
 import type { EditorMode } from '../../core/editor/paintTarget';
 import type { SkinEditor } from '../../core/editor/SkinEditor';
@@ -24,41 +25,45 @@ export function ViewControls({ editor }: { editor: SkinEditor }): ReactElement {
   const isGridVisible = useSetting('isGridVisible');
   const activeLayer = useSessionValue(editor, ({ layer }) => layer);
   const isOuterVisible = useSetting('isOuterVisible');
+  const canHideOuter = selectedMode === '3d' && activeLayer === 'base';
   return (
-    <View style={styles.row}>
-      <SegmentedControl
-        label="View"
-        options={MODE_OPTIONS}
-        value={selectedMode}
-        onChange={(mode) => updateSettings({ mode })}
-        style={styles.segments}
-      />
-      <IconButton
-        icon={Grid3x3}
-        label="Pixel grid"
-        fill="surface"
-        isChecked={isGridVisible}
-        onPress={() => updateSettings({ isGridVisible: !isGridVisible })}
-        style={[styles.toggle, styles.lastLeadingControl]}
-      />
-      {activeLayer === 'base' && (
-        <IconButton
-          icon={isOuterVisible ? Eye : EyeOff}
-          label="Show outer layer"
-          fill="surface"
-          isChecked={isOuterVisible}
-          onPress={() => updateSettings({ isOuterVisible: !isOuterVisible })}
-          style={styles.toggle}
+    <>
+      <View style={styles.row}>
+        <SegmentedControl
+          label="View"
+          options={MODE_OPTIONS}
+          value={selectedMode}
+          onChange={(mode) => updateSettings({ mode })}
+          style={styles.segments}
         />
-      )}
-      <SegmentedControl
-        label="Layer"
-        options={LAYER_OPTIONS}
-        value={activeLayer}
-        onChange={(layer) => updatePaintScope({ skinId: editor.skinId, layer })}
-        style={styles.segments}
-      />
-    </View>
+        <IconButton
+          icon={Grid3x3}
+          label="Pixel grid"
+          fill="surface"
+          isChecked={isGridVisible}
+          onPress={() => updateSettings({ isGridVisible: !isGridVisible })}
+          style={[styles.toggle, styles.lastLeadingControl]}
+        />
+        {canHideOuter && (
+          <IconButton
+            icon={isOuterVisible ? Eye : EyeOff}
+            label="Show outer layer"
+            fill="surface"
+            isChecked={isOuterVisible}
+            onPress={() => updateSettings({ isOuterVisible: !isOuterVisible })}
+            style={styles.toggle}
+          />
+        )}
+        <SegmentedControl
+          label="Layer"
+          options={LAYER_OPTIONS}
+          value={activeLayer}
+          onChange={(layer) => updatePaintScope({ skinId: editor.skinId, layer })}
+          style={styles.segments}
+        />
+      </View>
+      {canHideOuter && !isOuterVisible && <HiddenOuterNotice editor={editor} />}
+    </>
   );
 }
 

@@ -15,6 +15,7 @@ import type { Frame, FrameSource } from '../gl/FrameRenderer';
 interface Insets {
   top: number;
   bottom: number;
+  left: number;
 }
 
 interface HistoryHandlers {
@@ -34,7 +35,7 @@ export class EditorViewController implements FrameSource {
   private readonly strokeTracker: StrokeTracker;
   private findHit: CameraHitTester = () => null;
   private size: Size = { width: 1, height: 1 };
-  private insets: Insets = { top: 0, bottom: 0 };
+  private insets: Insets = { top: 0, bottom: 0, left: 0 };
   private cachedCamera: Camera | null = null;
   private isTextureStale = true;
   private changeListener: (() => void) | null = null;
@@ -135,11 +136,11 @@ export class EditorViewController implements FrameSource {
   }
 
   private updateViewport(): void {
-    const { top, bottom } = this.insets;
+    const { top, bottom, left } = this.insets;
     const { width, height } = this.size;
     this.machine.cancelPointers();
     this.cameras.setViewport(
-      { x: 0, y: top, width, height: height - top - bottom },
+      { x: left, y: top, width: width - left, height: height - top - bottom },
       SIDE_MARGIN_DP,
     );
   }

@@ -6,15 +6,12 @@ import { getViewAxes, type Orientation, projectPosition } from '../../core/camer
 import type { EditorCameras } from '../../core/camera/EditorCameras';
 import { getFaceQuad, getPartBox, getQuadPosition } from '../../core/geometry/modelGeometry';
 import { getDotProduct, type Rect } from '../../core/geometry/vectors';
-import type { FaceSide } from '../../core/skin/types';
+import { FACE_SIDES, type FaceSide } from '../../core/skin/types';
 import { getFace } from '../../core/skin/uvLayout';
 import { useTheme } from '../../ui/theme';
 
-/** Rectangles, in pixels of a head's face, that are drawn on each of `sides`. */
-interface CubeShape {
-  sides: FaceSide[];
-  rects: Rect[];
-}
+/** Rectangles, in pixels of a head's face, for each side. */
+type CubeShape = Partial<Record<FaceSide, Rect[]>>;
 
 const CUBE_SIZE_DP = 48;
 const CUBE_VIEW = {
@@ -24,12 +21,23 @@ const CUBE_VIEW = {
   scale: 3.3,
 };
 const WHOLE_FACE = [{ x: 0, y: 0, width: 8, height: 8 }];
-const FRONT_SHAPE: CubeShape = { sides: ['front'], rects: WHOLE_FACE };
-const UPRIGHT_SHAPE: CubeShape = { sides: ['right', 'left', 'back'], rects: WHOLE_FACE };
-const HORIZONTAL_SHAPE: CubeShape = { sides: ['top', 'bottom'], rects: WHOLE_FACE };
+const HEAD_SHAPE: CubeShape = Object.fromEntries(FACE_SIDES.map((side) => [side, WHOLE_FACE]));
+/** Lies toward the back, so that a side or bottom view also shows where the front is. */
+const HAIR_SHAPE: CubeShape = {
+  top: [{ x: 0, y: 0, width: 8, height: 6 }],
+  bottom: [{ x: 0, y: 0, width: 8, height: 3.5 }],
+  right: [
+    { x: 0, y: 0, width: 3.5, height: 8 },
+    { x: 3.5, y: 0, width: 2.5, height: 3 },
+  ],
+  left: [
+    { x: 4.5, y: 0, width: 3.5, height: 8 },
+    { x: 2, y: 0, width: 2.5, height: 3 },
+  ],
+  back: WHOLE_FACE,
+};
 const EYES_AND_MOUTH_SHAPE: CubeShape = {
-  sides: ['front'],
-  rects: [
+  front: [
     { x: 1.8, y: 2.2, width: 1.2, height: 1.8 },
     { x: 5, y: 2.2, width: 1.2, height: 1.8 },
     { x: 2.6, y: 5.4, width: 2.8, height: 0.8 },
@@ -38,13 +46,15 @@ const EYES_AND_MOUTH_SHAPE: CubeShape = {
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-function getPathData({ sides, rects }: CubeShape, { yaw, pitch }: Orientation): string {
+function getPathData(shape: CubeShape, { yaw, pitch }: Orientation): string {
   const view = { ...CUBE_VIEW, yaw, pitch };
   const { backward } = getViewAxes(view);
-  const polygons = sides
-    .map((side) => getFaceQuad(getFace('classic', 'base', 'head', side), 'classic', '3d'))
-    .filter(({ normal }) => getDotProduct(normal, backward) > 0.01)
-    .flatMap((quad) =>
+  const polygons = FACE_SIDES.map((side) => ({
+    quad: getFaceQuad(getFace('classic', 'base', 'head', side), 'classic', '3d'),
+    rects: shape[side] ?? [],
+  }))
+    .filter(({ quad }) => getDotProduct(quad.normal, backward) > 0.01)
+    .flatMap(({ quad, rects }) =>
       rects.map(({ x, y, width, height }) =>
         [
           getQuadPosition(quad, x, y),
@@ -79,9 +89,8 @@ export function GizmoCube({ cameras }: { cameras: EditorCameras }): ReactElement
   const outline = { stroke: colors.text, strokeWidth: 1.5, strokeLinejoin: 'round' } as const;
   return (
     <Svg width={CUBE_SIZE_DP} height={CUBE_SIZE_DP}>
-      <CubePath cameras={cameras} shape={UPRIGHT_SHAPE} fill={colors.tileLine} {...outline} />
-      <CubePath cameras={cameras} shape={HORIZONTAL_SHAPE} fill={colors.tile} {...outline} />
-      <CubePath cameras={cameras} shape={FRONT_SHAPE} fill={colors.surface} {...outline} />
+      <CubePath cameras={cameras} shape={HAIR_SHAPE} fill={colors.borderStrong} />
+      <CubePath cameras={cameras} shape={HEAD_SHAPE} fill="none" {...outline} />
       <CubePath cameras={cameras} shape={EYES_AND_MOUTH_SHAPE} fill={colors.text} />
     </Svg>
   );

@@ -3,9 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { FacingSideLabel } from './FacingSideLabel';
 import { GizmoCube } from './GizmoCube';
+import { getSideLabels } from './sideLabels';
 import type { EditorCameras } from '../../core/camera/EditorCameras';
-import type { FaceSide } from '../../core/skin/types';
+import type { BodyPart, FaceSide } from '../../core/skin/types';
 import { COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -16,18 +18,17 @@ const DRAG_SLOP_DP = 4;
 /** The corner leaves the thumb less room than the background does. */
 const DRAG_GAIN = 1.5;
 
-const SIDE_CHOICES: { label: string; side: FaceSide }[] = [
-  { label: 'Front', side: 'front' },
-  { label: 'Back', side: 'back' },
-  { label: 'Left', side: 'left' },
-  { label: 'Right', side: 'right' },
-  { label: 'Top', side: 'top' },
-  { label: 'Bottom', side: 'bottom' },
-];
+const MENU_SIDES: FaceSide[] = ['front', 'back', 'left', 'right', 'top', 'bottom'];
+
+interface OrbitGizmoProps {
+  cameras: EditorCameras;
+  isolatedPart: BodyPart | null;
+}
 
 /** A drag orbits the model. A tap lists the sides in a column that leaves the model visible. */
-export function OrbitGizmo({ cameras }: { cameras: EditorCameras }): ReactElement {
+export function OrbitGizmo({ cameras, isolatedPart }: OrbitGizmoProps): ReactElement {
   const styles = useStyles();
+  const labels = getSideLabels(isolatedPart);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // A browser sends a click after a mouse drag.
   const wasDragged = useSharedValue(false);
@@ -57,7 +58,7 @@ export function OrbitGizmo({ cameras }: { cameras: EditorCameras }): ReactElemen
       <Touchable
         key={label}
         aria-label={`${label} view`}
-        style={side ? styles.choice : styles.tile}
+        style={styles.choice}
         onPress={() => selectView(side)}
       >
         <Text variant="smallLabel" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -71,33 +72,31 @@ export function OrbitGizmo({ cameras }: { cameras: EditorCameras }): ReactElemen
     <>
       {isMenuOpen && (
         <ScrollView persistentScrollbar style={styles.menu}>
-          {SIDE_CHOICES.map(({ label, side }) => renderChoice(label, side))}
+          {renderChoice('Reset', null)}
+          {MENU_SIDES.map((side) => renderChoice(labels[side], side))}
         </ScrollView>
       )}
-      <View style={styles.row}>
-        {isMenuOpen && renderChoice('Reset', null)}
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false}>
-            <Touchable
-              aria-label="Turn view"
-              aria-expanded={isMenuOpen}
-              style={styles.tile}
-              onPress={() => !wasDragged.get() && setIsMenuOpen(!isMenuOpen)}
-            >
-              <GizmoCube cameras={cameras} />
-            </Touchable>
-          </View>
-        </GestureDetector>
-      </View>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <Touchable
+            aria-label="Turn view"
+            aria-expanded={isMenuOpen}
+            style={styles.tile}
+            onPress={() => !wasDragged.get() && setIsMenuOpen(!isMenuOpen)}
+          >
+            <GizmoCube cameras={cameras} />
+            <FacingSideLabel cameras={cameras} labels={labels} />
+          </Touchable>
+        </View>
+      </GestureDetector>
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: SPACING.xs, pointerEvents: 'box-none' },
   tile: {
     width: GIZMO_SIZE_DP,
-    height: GIZMO_SIZE_DP,
+    paddingBottom: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADIUS,

@@ -3,12 +3,17 @@ import { View } from 'react-native';
 
 import { BodyDiagram, toggleBodyPart } from './BodyDiagram';
 import { BODY_PARTS, type BodyPart } from '../../../core/skin/types';
-import { Chip } from '../../../ui/Chip';
 import { FigureIcon } from '../../../ui/FigureIcon';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../../ui/theme';
+import { Text } from '../../../ui/Text';
+import { CORNER_RADIUS, createThemedStyles, MIN_TARGET_SIZE, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useBackHandler } from '../../../ui/useBackHandler';
+
+const CARD_WIDTH_DP = 160;
+
+/** The width of its parent that the expanded control covers. */
+export const EXPANDED_BODY_PARTS_WIDTH_DP = SPACING.sm + CARD_WIDTH_DP;
 
 const ACTION_OPTIONS = [
   { value: 'isolate', label: 'Only', accessibilityLabel: 'Only one part' },
@@ -17,15 +22,21 @@ const ACTION_OPTIONS = [
 
 interface BodyPartsControlProps {
   hiddenParts: readonly BodyPart[];
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
   onChange: (hiddenParts: BodyPart[]) => void;
 }
 
 /** Floats at the lower left of its parent, and expands to a diagram that hides or isolates parts. */
-export function BodyPartsControl({ hiddenParts, onChange }: BodyPartsControlProps): ReactElement {
+export function BodyPartsControl({
+  hiddenParts,
+  isExpanded,
+  onExpandedChange,
+  onChange,
+}: BodyPartsControlProps): ReactElement {
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
   const [action, setAction] = useState<'isolate' | 'hide'>('isolate');
-  useBackHandler(isExpanded, () => setIsExpanded(false));
+  useBackHandler(isExpanded, () => onExpandedChange(false));
   const visibleParts = BODY_PARTS.filter((part) => !hiddenParts.includes(part));
 
   const applyAction = (bodyPart: BodyPart): void => {
@@ -35,7 +46,7 @@ export function BodyPartsControl({ hiddenParts, onChange }: BodyPartsControlProp
         ? []
         : toggleBodyPart(action === 'hide' ? hiddenParts : BODY_PARTS, bodyPart),
     );
-    if (action === 'isolate') setIsExpanded(false);
+    if (action === 'isolate') onExpandedChange(false);
   };
 
   return (
@@ -55,16 +66,22 @@ export function BodyPartsControl({ hiddenParts, onChange }: BodyPartsControlProp
           />
         </View>
       )}
-      <View style={styles.row}>
+      <View style={[styles.buttons, isExpanded && styles.buttonRow]}>
         <Touchable
           aria-label="Body parts"
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => onExpandedChange(!isExpanded)}
           style={[styles.button, isExpanded && styles.expandedButton]}
         >
           <FigureIcon highlightedParts={visibleParts} color={isExpanded ? 'onSelected' : 'text'} />
         </Touchable>
-        {hiddenParts.length > 0 && <Chip label="Show all" onPress={() => onChange([])} />}
+        {hiddenParts.length > 0 && (
+          <Touchable onPress={() => onChange([])} style={styles.button}>
+            <Text variant="smallLabel" allowFontScaling={false} style={styles.label}>
+              Show all
+            </Text>
+          </Touchable>
+        )}
       </View>
     </View>
   );
@@ -85,8 +102,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
   },
-  row: { flexDirection: 'row', gap: SPACING.xs, pointerEvents: 'box-none' },
+  // A column keeps to the edge of the surface, clear of an isolated limb.
+  buttons: { flexDirection: 'column-reverse', gap: SPACING.xs, pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row' },
+  label: { paddingHorizontal: SPACING.xs, textAlign: 'center' },
   button: {
+    width: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADIUS,

@@ -24,6 +24,8 @@ const TAB_OPTIONS = [
   { value: 'used', label: 'My colors' },
 ] as const;
 
+export type ColorTab = (typeof TAB_OPTIONS)[number]['value'];
+
 function createPresetSections(): SwatchSection[] {
   return [
     { title: 'Skin tones', colors: COLOR_RAMPS.skinTones.flat() },
@@ -37,7 +39,9 @@ interface ColorFormProps {
   color: Color;
   recentColors: readonly Color[];
   texture: SkinTexture;
+  tab: ColorTab;
   onChange: (color: Color) => void;
+  onTabChange: (tab: ColorTab) => void;
 }
 
 interface ColorSheetProps extends ColorFormProps {
@@ -70,19 +74,27 @@ function ColorForm({
   color: initialColor,
   recentColors,
   texture,
+  tab,
   onChange,
+  onTabChange,
   onSubmit,
   onRequestReference,
 }: ColorFormProps & { onSubmit: () => void; onRequestReference: () => void }): ReactElement {
   const styles = useStyles();
   const [color, setColor] = useState(initialColor);
-  const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('hsv');
   const tabProps = {
     color,
     height: useWindowDimensions().height < 700 ? 140 : 216,
     onChange: (nextColor: Color) => {
       setColor(nextColor);
       onChange(nextColor);
+    },
+  };
+  const swatchProps = {
+    ...tabProps,
+    onChange: (nextColor: Color) => {
+      onChange(nextColor);
+      onSubmit();
     },
   };
   const createUsedSections = (): SwatchSection[] => [
@@ -103,10 +115,17 @@ function ColorForm({
           style={styles.button}
         />
       </View>
-      <SegmentedControl label="Color source" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      <SegmentedControl
+        label="Color source"
+        options={TAB_OPTIONS}
+        value={tab}
+        onChange={onTabChange}
+      />
       {tab === 'hsv' && <HsvPicker {...tabProps} />}
-      {tab === 'presets' && <SwatchSections {...tabProps} createSections={createPresetSections} />}
-      {tab === 'used' && <SwatchSections {...tabProps} createSections={createUsedSections} />}
+      {tab === 'presets' && (
+        <SwatchSections {...swatchProps} createSections={createPresetSections} />
+      )}
+      {tab === 'used' && <SwatchSections {...swatchProps} createSections={createUsedSections} />}
     </>
   );
 }

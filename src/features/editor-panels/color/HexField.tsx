@@ -1,8 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { formatHexColor, parseHexColor } from '../../../core/color/hexColor';
 import type { Color } from '../../../core/skin/types';
 import { TextField } from '../../../ui/TextField';
+
+/** Latin letters and digits whatever the user's language, and no word suggestions. */
+const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 interface HexFieldProps {
   color: Color;
@@ -47,7 +51,9 @@ export function HexField({ color, onChange, onSubmit }: HexFieldProps): ReactEle
       onBlur={validateDraft}
       onSubmitEditing={() => validateDraft() && onSubmit()}
       autoCapitalize="characters"
+      autoComplete="off"
       autoCorrect={false}
+      keyboardType={KEYBOARD_TYPE}
       selectTextOnFocus
       enterKeyHint="done"
       style={{ flex: 1 }}

@@ -1,10 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ColorSwatch } from './ColorSwatch';
 import type { Color } from '../../../core/skin/types';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme';
+import { MIN_TARGET_SIZE, SPACING } from '../../../ui/theme';
+
+/** One ramp per row. */
+const COLUMN_COUNT = 6;
 
 export interface SwatchSection {
   title: string;
@@ -26,15 +29,31 @@ export function SwatchSections({
   onChange,
 }: SwatchSectionsProps): ReactElement {
   const [sections] = useState(createSections);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const selectedSection = sections.find(({ colors }) => colors.includes(color));
+
+  const centerSelectedRow = (sectionY: number): void => {
+    if (!selectedSection) return;
+    const rowIndex = Math.floor(selectedSection.colors.indexOf(color) / COLUMN_COUNT);
+    const y = Math.max(0, sectionY + (rowIndex + 1) * MIN_TARGET_SIZE - height / 2);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  };
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
       style={{ height }}
       contentContainerStyle={styles.sections}
     >
       {sections.map(({ title, colors }) => (
-        <View key={title}>
+        <View
+          key={title}
+          onLayout={({ nativeEvent }) => {
+            if (title === selectedSection?.title) centerSelectedRow(nativeEvent.layout.y);
+          }}
+        >
           <Text variant="smallLabel" color="textMuted">
             {title}
           </Text>
@@ -62,6 +81,6 @@ export function SwatchSections({
 const styles = StyleSheet.create({
   sections: { gap: SPACING.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  // One ramp of six colors per row.
-  swatch: { width: '16.66%' },
+  // Rounded down, so that a row never wraps early.
+  swatch: { width: `${99.9 / COLUMN_COUNT}%` },
 });

@@ -33,19 +33,26 @@ const OPTION_GROUPS: { [Key in ToolOptionKey]: OptionGroup<EditorSettings[Key]> 
   shadeDirection: {
     label: 'Shading',
     options: [
-      { value: 'lighten', label: 'Lighten' },
-      { value: 'darken', label: 'Darken' },
+      { value: 'lighten', label: 'Light', accessibilityLabel: 'Lighten' },
+      { value: 'darken', label: 'Dark', accessibilityLabel: 'Darken' },
     ],
   },
   noiseVariation: {
     label: 'Variation',
     options: [
       { value: 'low', label: 'Soft' },
-      { value: 'medium', label: 'Medium' },
+      { value: 'medium', label: 'Mid' },
       { value: 'high', label: 'Rough' },
     ],
   },
 };
+
+/** Fits five letters, and leaves the rest of a shared row to the palette. */
+const SEGMENT_WIDTH_DP = 46;
+
+export function getCompactWidth(optionKey: ToolOptionKey): number {
+  return OPTION_GROUPS[optionKey].options.length * SEGMENT_WIDTH_DP;
+}
 
 interface ToolOptionProps {
   optionKey: ToolOptionKey;

@@ -5,7 +5,7 @@ import { CurrentColorButton } from './CurrentColorButton';
 import { OptionsRow } from './OptionsRow';
 import { PaletteGrid, PaletteRow } from './palettes';
 import { TOOL_CONTROLS } from './toolControls';
-import { ToolOption } from './ToolOption';
+import { getCompactWidth, ToolOption } from './ToolOption';
 import { ToolRow } from './ToolRow';
 import { TOOL_IDS } from '../../../core/editor/editorSettings';
 import type { SkinEditor } from '../../../core/editor/SkinEditor';
@@ -30,7 +30,7 @@ export const Toolbar = memo(function Toolbar({
   const styles = useStyles();
   const { secondaryOption } = TOOL_CONTROLS[useSetting('tool')];
   const secondaryControl = secondaryOption && (
-    <ToolOption optionKey={secondaryOption} style={styles.secondaryOption} />
+    <ToolOption optionKey={secondaryOption} style={{ width: getCompactWidth(secondaryOption) }} />
   );
 
   if (placement === 'side') {
@@ -72,5 +72,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   row: { flexDirection: 'row', gap: PADDING },
   currentColor: { width: 54 },
-  secondaryOption: { width: 168 },
 }));

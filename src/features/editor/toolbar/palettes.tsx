@@ -1,7 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { listSkinColors } from '../../../core/color/listSkinColors';
+import { PALETTE_RECENT_COLOR_COUNT } from '../../../core/editor/editorSettings';
 import type { SkinEditor } from '../../../core/editor/SkinEditor';
 import type { Color } from '../../../core/skin/types';
 import { Text } from '../../../ui/Text';
@@ -17,8 +18,6 @@ const PRESET_COLORS: Color[] = [
   [0xd5d8deff, 0x9499a3ff, 0x555a66ff, 0x8c2230ff, 0x24613aff, 0x243a7aff, 0x472a73ff],
 ].flat();
 
-/** Leaves some presets in view without scrolling. The color sheet lists every recent color. */
-const MAX_ROW_CUSTOM_COLOR_COUNT = 5;
 const MAX_SKIN_COLOR_COUNT = 49;
 
 /** Memoized, because dragging in the color sheet changes the color on every move. */
@@ -48,9 +47,18 @@ function SwatchGroup({ label, colors, flexWrap }: SwatchGroupProps): ReactElemen
 export function PaletteRow(): ReactElement {
   const customColors = useSetting('recentColors')
     .filter((color) => !PRESET_COLORS.includes(color))
-    .slice(0, MAX_ROW_CUSTOM_COLOR_COUNT);
+    .slice(0, PALETTE_RECENT_COLOR_COUNT);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [latestColor] = customColors;
+  // A scrolled row would otherwise add the swatch out of view.
+  useEffect(() => scrollViewRef.current?.scrollTo({ x: 0, animated: false }), [latestColor]);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+    >
       <SwatchGroup label="Palette" colors={[...customColors, ...PRESET_COLORS]} flexWrap="nowrap" />
     </ScrollView>
   );
