@@ -11,6 +11,7 @@ import {
   SPACING,
   useTheme,
 } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -40,6 +41,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = Boolean(errorText);
+  useAnnouncement(errorText);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (

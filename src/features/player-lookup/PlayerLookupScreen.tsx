@@ -14,12 +14,14 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 export function PlayerLookupScreen(): ReactElement {
   const { examplePlayerNames = [] } = useServices();
   const { bottom } = useSafeAreaInsets();
   const { isBusy, failure, clearFailure, lookUpPlayer } = usePlayerLookup();
   const [text, setText] = useState('');
+  useAnnouncement(failure?.isInputInvalid ? undefined : failure?.title);
 
   return (
     <Screen
