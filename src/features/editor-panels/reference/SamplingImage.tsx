@@ -35,12 +35,12 @@ export function SamplingImage({
     .minDistance(0)
     .onBegin(({ x, y }) => setPoint({ x, y }))
     .onUpdate(({ x, y }) => setPoint({ x, y }))
-    // A tap never activates a pan, so onEnd would miss it.
-    .onFinalize(({ x, y }) => {
-      setPoint(null);
+    // onEnd would miss a tap, and onFinalize also follows a touch that the system cancels.
+    .onTouchesUp(({ changedTouches: [{ x, y }] }) => {
       const color = sampleImageColor(image, x / width, y / height);
       if (color !== null) onPickColor(color);
-    });
+    })
+    .onFinalize(() => setPoint(null));
 
   return (
     <GestureDetector gesture={gesture}>
