@@ -1,10 +1,15 @@
 const message = 'Hermes lacks this API; Node and browser tests do not detect that.';
+const MISSING_METHODS = [
+  ...['toSorted', 'toBase64', 'fromBase64', 'throwIfAborted', 'isWellFormed', 'toWellFormed'],
+  ...['union', 'intersection', 'difference', 'symmetricDifference'],
+  ...['isSubsetOf', 'isSupersetOf', 'isDisjointFrom'],
+];
 
 /** ESLint rules that ban APIs which compile but fail on a phone. */
 module.exports = {
   'no-restricted-globals': [
     'error',
-    ...['Buffer', 'crypto', 'Iterator'].map((name) => ({ name, message })),
+    ...['Buffer', 'crypto', 'FinalizationRegistry', 'Iterator'].map((name) => ({ name, message })),
   ],
   'no-restricted-imports': [
     'error',
@@ -21,10 +26,7 @@ module.exports = {
   ],
   'no-restricted-properties': [
     'error',
-    ...['toSorted', 'toBase64', 'fromBase64', 'throwIfAborted'].map((property) => ({
-      property,
-      message,
-    })),
+    ...MISSING_METHODS.map((property) => ({ property, message })),
     ...['saveToLibraryAsync', 'createAssetAsync'].map((property) => ({
       property,
       message: 'It always throws; use Asset.create.',
@@ -36,6 +38,7 @@ module.exports = {
       'Object.groupBy',
       'Map.groupBy',
       'Array.fromAsync',
+      'Promise.withResolvers',
       'RegExp.escape',
       'Intl.Segmenter',
       'Intl.PluralRules',
