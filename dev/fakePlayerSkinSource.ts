@@ -43,10 +43,16 @@ function getReply(path: string): PlayerIdentity | PlayerProfile {
   throw new SourceError('NOT_FOUND', `no fake player at ${path}`);
 }
 
-/** Answers for `FAKE_PLAYERS` in the backend's reply shapes. */
-export function createFakePlayerSkinSource(readFile: MediaReader): PlayerSkinSource {
+/** Answers for `FAKE_PLAYERS` in the backend's reply shapes, unless `assertReachable` rejects. */
+export function createFakePlayerSkinSource(
+  readFile: MediaReader,
+  assertReachable?: () => Promise<void>,
+): PlayerSkinSource {
   return createPlayerSkinSource({
-    fetchText: async (path) => JSON.stringify(getReply(path)),
+    async fetchText(path) {
+      await assertReachable?.();
+      return JSON.stringify(getReply(path));
+    },
     async fetchBytes(url) {
       if (FAKE_PLAYERS.some(({ skin }) => skin?.url === url)) return readFile(url);
       throw new SourceError('NOT_FOUND', `no fake texture at ${url}`);

@@ -2,15 +2,15 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
+import { assertServerReachable, readMediaFile } from './devServerMedia';
 import { createFakeLibrarySource } from './fakeLibrarySource';
 import { createFakePlayerSkinSource, FAKE_PLAYERS } from './fakePlayerSkinSource';
-import { readBundledMedia } from './readBundledMedia';
 import { AppRoot } from '../src/bootstrap/AppRoot';
 import type { Sources } from '../src/sources/types';
 
 const sources: Sources = {
-  librarySource: createFakeLibrarySource(readBundledMedia),
-  playerSkinSource: createFakePlayerSkinSource(readBundledMedia),
+  librarySource: createFakeLibrarySource(readMediaFile),
+  playerSkinSource: createFakePlayerSkinSource(readMediaFile, assertServerReachable),
   examplePlayerNames: FAKE_PLAYERS.map(({ name }) => name),
 };
 

@@ -88,3 +88,26 @@ test('the grid keeps its scroll offset and mounts no further cards while it is c
   await page.getByRole('tab', { name: 'Library' }).tap();
   await expect(grid).toHaveJSProperty('scrollTop', 100);
 });
+
+test.describe(() => {
+  test.use({ allowedConsoleErrors: /ERR_INTERNET_DISCONNECTED/ });
+
+  test('offline, the fake sources fail as the backend does, and recover', async ({
+    page,
+    context,
+  }) => {
+    await page.getByRole('tab', { name: 'My Skins' }).tap();
+    await context.setOffline(true);
+    await getButton(page, 'Player Lookup').tap();
+    await getButton(page, 'Fresh_Spawn').tap();
+    await expect(page.getByText('No internet')).toBeVisible();
+    await getButton(page, 'Back').tap();
+
+    await page.getByRole('tab', { name: 'Library' }).tap();
+    await expect(page.getByText('Library needs internet')).toBeVisible();
+    await expect(getButton(page, 'Ember Knight, Classic')).toBeVisible();
+
+    await context.setOffline(false);
+    await expect(page.getByText('Library needs internet')).toBeHidden();
+  });
+});
