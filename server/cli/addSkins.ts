@@ -19,12 +19,19 @@ export interface Submission {
 
 export type SubmissionResult = { filePath: string } & (
   | { outcome: 'added'; skin: SkinRecord }
-  | { outcome: 'duplicate'; skin: SkinRecord; storedSkin: SkinRecord }
+  | {
+      outcome: 'duplicate';
+      skin: SkinRecord;
+      storedSkin: SkinRecord;
+      metadata: Partial<SkinRecord>;
+    }
   | { outcome: 'failed'; reason: string }
 );
 
 interface Candidate {
   filePath: string;
+  /** The fields that the curator gave, without defaults. */
+  metadata: Partial<SkinRecord>;
   skin: SkinRecord;
   pixels: Uint8Array;
   contentHash: string;
@@ -42,7 +49,7 @@ async function readCandidate(submission: Submission, currentTime: string): Promi
     model: metadata.model ?? texture.model,
     approvedAt: isApproved ? (metadata.approvedAt ?? currentTime) : null,
   };
-  return { filePath, skin, pixels: texture.pixels, contentHash };
+  return { filePath, metadata, skin, pixels: texture.pixels, contentHash };
 }
 
 function renderRecord({ skin, pixels, contentHash }: Candidate): NewSkinRecord {
@@ -71,14 +78,14 @@ async function storeCandidates(
   const insertedIds = await repository.insertSkins(newCandidates.map(renderRecord));
   const storedSkins = await repository.findSkinsByContentHash(contentHashes);
   return candidates.map((candidate) => {
-    const { filePath, skin } = candidate;
+    const { filePath, metadata, skin } = candidate;
     const storedSkin = storedSkins.get(candidate.contentHash);
     if (!storedSkin) {
       return { filePath, outcome: 'failed', reason: `id ${skin.id} belongs to another image` };
     }
     return insertedIds.has(skin.id) && newCandidates.includes(candidate)
       ? { filePath, outcome: 'added', skin }
-      : { filePath, outcome: 'duplicate', skin, storedSkin };
+      : { filePath, outcome: 'duplicate', skin, storedSkin, metadata };
   });
 }
 

@@ -115,7 +115,6 @@ describe('import', () => {
     ['a media directory', 'library/index.json', indexText, 'library/skins/cafe.png'],
     ['its library directory', 'index.json', indexText, 'skins/cafe.png'],
     ['a flat directory, with BOM and CRLF', 'index.json', windowsText, 'Cafe.PNG'],
-    ['a UTF-16 index', 'index.json', Buffer.from(windowsText, 'utf16le'), 'cafe.png'],
     [
       'an index with a comment, a trailing comma and backslashes',
       'index.json',
@@ -146,6 +145,7 @@ describe('import', () => {
       ...Object.fromEntries(files),
       'index.json': JSON.stringify([
         { imagePath: '../missing.png' },
+        { imagePath: 'skin3.png', approvedAt: '01/02/2026' },
         { id: 'same', imagePath: 'skin1.png' },
         { id: 'same', imagePath: 'skin2.png' },
       ]),
@@ -156,17 +156,25 @@ describe('import', () => {
     expect(exitCode).toBe(1);
     expect(stderr).toContain('item 1 has no file at imagePath ../missing.png');
     expect(stderr).toContain('skin2.png: id same belongs to another image');
+    expect(stderr).toContain('must be an ISO 8601 date, received 01/02/2026');
     expect(stderr).toContain('z-text.png: not a valid PNG');
     expect(stderr).toContain('Processed 100/104 files');
-    expect(stderr).toContain('1 approved, 99 pending, 2 duplicate, 3 failed');
+    expect(stderr).toContain('1 approved, 98 pending, 2 duplicate, 4 failed');
   });
 
   test('approves a pending file once the index lists it, and then changes nothing', async () => {
-    await importFiles({ 'cafe.png': createSkinPng(1) });
-    const files = { 'index.json': indexText, 'cafe.png': createSkinPng(1) };
+    await addFile(createSkinPng(1), '--pending', '--tags', 'drinks');
+    const [pendingRow] = await listRows();
+    const files = {
+      'index.json': JSON.stringify([{ ...item, tags: undefined, model: 'slim' }]),
+      'cafe.png': createSkinPng(1),
+    };
     await importFiles(files);
     const rows = await listRows();
-    expect(rows).toMatchObject([{ title: 'Café', tags: ['food'], is_approved: true }]);
+    expect(rows).toMatchObject([
+      { title: 'Café', tags: ['drinks'], model: 'slim', is_approved: true },
+    ]);
+    expect(rows[0].skin_png).not.toEqual(pendingRow.skin_png);
     expect((await importFiles(files)).exitCode).toBe(0);
     expect(await listRows()).toEqual(rows);
   });

@@ -55,6 +55,17 @@ export async function runApproveCommand(
   await printSkins(repository, ids);
 }
 
+/** Changes only the given fields. The served images depend on `model`, so they are rendered again. */
+export async function updateSkinMetadata(
+  repository: LibraryRepository,
+  id: string,
+  { title, tags, model }: Partial<SkinRecord>,
+): Promise<void> {
+  const sourcePng = model && (await repository.getSourcePng(id));
+  const images = sourcePng && renderSkinImages({ pixels: decodePng(sourcePng).pixels, model });
+  await repository.updateSkin(id, { title, tags, model, ...images });
+}
+
 export async function runUpdateCommand(
   repository: LibraryRepository,
   id: string,
@@ -63,9 +74,7 @@ export async function runUpdateCommand(
   const { title, tags, model } = parseSkinMetadata(options);
   if (!title && !tags && !model) throw new CurationError('pass --title, --tags or --model');
   await getSkins(repository, [id]);
-  const sourcePng = model && (await repository.getSourcePng(id));
-  const images = sourcePng && renderSkinImages({ pixels: decodePng(sourcePng).pixels, model });
-  await repository.updateSkin(id, { title, tags, model, ...images });
+  await updateSkinMetadata(repository, id, { title, tags, model });
   await printSkins(repository, [id]);
 }
 

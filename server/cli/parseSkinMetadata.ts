@@ -29,6 +29,12 @@ function normalizeTags(value: unknown): unknown {
   return [...new Set(normalizedTags)].filter((tag) => tag !== '');
 }
 
+/** Leaves any other form than year-month-day for validation to reject: 01/02/2026 is ambiguous. */
+function normalizeTimestamp(value: string | null): string | null {
+  if (!value) return null;
+  return (/^\d{4}-\d\d-\d\d/.test(value) && new Date(value).toJSON()) || value;
+}
+
 const metadataSchema = object({
   id: string().matches(SKIN_ID_PATTERN, '${path} must be 1 to 64 letters, digits, _ or inner -'),
   title: createLineSchema(MAX_TITLE_LENGTH),
@@ -38,7 +44,7 @@ const metadataSchema = object({
   model: string().trim().lowercase().oneOf(SKIN_MODELS),
   approvedAt: string()
     .nullable()
-    .transform((value: string | null) => (value ? (new Date(value).toJSON() ?? value) : null))
+    .transform(normalizeTimestamp)
     .datetime('${path} must be an ISO 8601 date, received ${originalValue}'),
 });
 

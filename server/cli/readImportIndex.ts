@@ -6,11 +6,10 @@ import { CurationError } from './CurationError';
 
 type ImportIndexItem = Record<string, unknown>;
 
-/** Removes a BOM. Windows PowerShell saves UTF-16; a legacy code page would corrupt titles. */
+/** Removes a BOM. Another encoding is refused, because it would corrupt titles. */
 function decodeText(bytes: Buffer, filePath: string): string {
-  const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : 'utf-8';
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
     throw new CurationError(`${filePath} must be saved as UTF-8`, { cause });
   }

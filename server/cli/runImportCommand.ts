@@ -1,5 +1,5 @@
 import { addSkins, type SubmissionResult } from './addSkins';
-import { runApproveCommand } from './commands';
+import { runApproveCommand, updateSkinMetadata } from './commands';
 import { CurationError } from './CurationError';
 import { listSubmissions } from './listSubmissions';
 import { getStatus, printResult } from './output';
@@ -26,7 +26,7 @@ export async function runImportCommand(
         !result.storedSkin.approvedAt
       ) {
         // The index now lists a file that an earlier import left pending.
-        await repository.updateSkin(result.storedSkin.id, result.skin);
+        await updateSkinMetadata(repository, result.storedSkin.id, result.metadata);
         idsToApprove.add(result.storedSkin.id);
       } else {
         printResult(result);
