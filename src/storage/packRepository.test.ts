@@ -192,6 +192,21 @@ test('a damaged pack does not hide the others and is not overwritten', async () 
   expect(await selectAllRows()).toEqual(expectedRows);
 });
 
+test('a deleted pack keeps its exported version through an older import or backup', async () => {
+  const importedId = await repository.importPack(createMcpackFixture(), IDENTITY);
+  const backup = await storage.backupRepository.createBackup();
+  await repository.saveExportedVersion(importedId, [1, 2, 10]);
+  await repository.deletePack(importedId);
+
+  const reimportedId = await repository.importPack(createMcpackFixture(), IDENTITY);
+  expect((await repository.getPack(reimportedId)).lastExportedVersion).toEqual([1, 2, 10]);
+  await repository.saveExportedVersion(reimportedId, [1, 2, 11]);
+  await repository.deletePack(reimportedId);
+
+  await storage.backupRepository.restoreBackup(backup.bytes);
+  expect((await repository.getPack(importedId)).lastExportedVersion).toEqual([1, 2, 11]);
+});
+
 describe('with a full database', () => {
   const convertEntry = (entry) => changeEntryModel(entry, 'slim');
   const getFirstEntry = () => repository.getEntry(packId, entryIds[0]);
@@ -265,6 +280,7 @@ describe('with a full database', () => {
   );
 
   test('deleting a pack deletes its entries and their pixels', async () => {
+    await repository.saveExportedVersion(packId, [1, 0, 0]);
     await repository.deletePack(packId);
     expect(await selectAllRows()).toEqual([[], [], []]);
   });

@@ -5,6 +5,7 @@ import {
   type PackEntryRepository,
 } from './packEntryRepository';
 import {
+  deletePack,
   insertPack,
   raiseExportedVersion,
   recordPackChange,
@@ -138,9 +139,7 @@ export function createPackRepository(database: Database, createUuid: () => strin
       }),
 
     deletePack: (packId) =>
-      database.runTransaction(['packs'], async (transaction) => {
-        await transaction.execute('DELETE FROM packs WHERE id = ?', [packId]);
-      }),
+      database.runTransaction(['packs'], (transaction) => deletePack(transaction, packId)),
 
     saveText: (packId, { fields = {}, entryNames = {} }) =>
       database.runTransaction(['packs'], async (transaction) => {

@@ -103,7 +103,35 @@ export async function selectPack(executor: SqlExecutor, packId: string): Promise
   return { ...header, entries: items };
 }
 
-/** `id`, `packUuid` and every entry id must be unused. */
+/** Keeps only the pack's UUID and exported version. */
+export async function deletePack(transaction: SqlExecutor, packId: string): Promise<void> {
+  const rows = await transaction.execute(
+    'SELECT pack_uuid, last_exported_version FROM packs WHERE id = ? AND last_exported_version IS NOT NULL',
+    [packId],
+  );
+  // The deletion comes first, so that it makes room in a full database.
+  await transaction.execute('DELETE FROM packs WHERE id = ?', [packId]);
+  for (const row of rows) {
+    await transaction.execute(
+      'REPLACE INTO deleted_pack_versions (pack_uuid, version) VALUES (?, ?)',
+      [row.pack_uuid, row.last_exported_version],
+    );
+  }
+}
+
+async function inheritDeletedVersion(transaction: SqlExecutor, pack: PackHeader): Promise<void> {
+  const rows = await transaction.execute(
+    'SELECT version FROM deleted_pack_versions WHERE pack_uuid = ?',
+    [pack.packUuid],
+  );
+  const version = rows.length > 0 && parseVersion(String(rows[0].version));
+  if (version) await raiseExportedVersion(transaction, pack.id, version);
+}
+
+/**
+ * `id`, `packUuid` and every entry id must be unused. If a deleted pack had `packUuid` and a higher
+ * version, that version is stored.
+ */
 export async function insertPack(
   transaction: SqlExecutor,
   pack: SkinPack,
@@ -124,6 +152,7 @@ export async function insertPack(
       pack.updatedAt,
     ],
   );
+  await inheritDeletedVersion(transaction, pack);
   for (const [index, entry] of pack.entries.entries()) {
     await insertEntry(transaction, pack.id, entry, index);
     await onProgress?.({ completedCount: index + 1, totalCount: pack.entries.length });

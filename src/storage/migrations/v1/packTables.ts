@@ -11,6 +11,11 @@ export const PACK_TABLES = [
     revision INTEGER NOT NULL,
     updated_at TEXT NOT NULL
   )`,
+  // The game still has a deleted pack, so its version must survive for a later import or restore.
+  `CREATE TABLE deleted_pack_versions (
+    pack_uuid TEXT PRIMARY KEY NOT NULL,
+    version TEXT NOT NULL
+  )`,
   // `source_skin_id` is not a foreign key: restoring a deleted skin makes it the source again.
   `CREATE TABLE pack_entries (
     id TEXT PRIMARY KEY NOT NULL,
