@@ -125,3 +125,33 @@ test('an untouched draft is not listed, and packs can be duplicated and deleted'
 
   await expect(page.getByTestId('pack-card')).toHaveText([/Castle Guard copy.*2 skins/]);
 });
+
+test('unsaved pack text guards the tab, survives leaving, and is saved once there is space', async ({
+  page,
+  baseURL,
+}) => {
+  const nameField = page.getByRole('textbox', { name: 'Pack name' });
+  const isUnloadAllowed = () =>
+    page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true })));
+  const leavePackEditor = async () => {
+    await getButton(page, 'Back').tap();
+    await getSheetButton(page, 'Leave').tap();
+  };
+  await page.goto('/packs');
+  await importPack(page, await zipFiles(createPackFiles()));
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+
+  await nameField.fill('Night Watch');
+  await expect(page.getByText('Not enough space')).toBeVisible();
+  await leavePackEditor();
+  expect(await isUnloadAllowed()).toBe(false);
+  await getButton(page, 'Castle Guard').tap();
+  await expect(nameField).toHaveValue('Night Watch');
+  await leavePackEditor();
+
+  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(getButton(page, 'Night Watch')).toBeVisible();
+  expect(await isUnloadAllowed()).toBe(true);
+});

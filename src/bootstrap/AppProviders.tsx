@@ -4,6 +4,7 @@ import { SWRConfig, type SWRConfiguration } from 'swr';
 
 import { createStore } from './createStore';
 import { EditSessionProvider } from '../features/editor';
+import { TextSaverProvider } from '../features/pack-editor';
 import { type Services, ServicesContext } from '../services/useServices';
 import { SnackbarProvider } from '../ui/Snackbar';
 
@@ -31,7 +32,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
       <SWRConfig value={swrConfiguration}>
         <StoreProvider store={store}>
           <SnackbarProvider>
-            <EditSessionProvider>{children}</EditSessionProvider>
+            <EditSessionProvider>
+              <TextSaverProvider>{children}</TextSaverProvider>
+            </EditSessionProvider>
           </SnackbarProvider>
         </StoreProvider>
       </SWRConfig>

@@ -11,11 +11,5 @@ export function AutosaveStatus({ autosaver }: { autosaver: Autosaver }): ReactEl
 }
 
 export function AutosaveFailureNotice({ autosaver }: { autosaver: Autosaver }): ReactElement {
-  return (
-    <SaveFailureNotice
-      saveState={useSaveState(autosaver)}
-      leaveMessage="The app keeps trying to save your last changes. If it closes first, they are lost."
-      onRetry={autosaver.flushChanges}
-    />
-  );
+  return <SaveFailureNotice saveState={useSaveState(autosaver)} onRetry={autosaver.flushChanges} />;
 }

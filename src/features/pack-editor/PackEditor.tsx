@@ -82,11 +82,7 @@ export function PackEditor({ storedPack, onMoveEntry }: PackEditorProps): ReactE
       // On a small phone the footer would take the space that the keyboard leaves for the field.
       footer={!isKeyboardVisible && footer}
     >
-      <SaveFailureNotice
-        saveState={saveState}
-        leaveMessage="The text that you typed last will be lost."
-        onRetry={retrySave}
-      />
+      <SaveFailureNotice saveState={saveState} onRetry={retrySave} />
       <View ref={viewportRef} onLayout={scrollToFocusedInput} style={styles.viewport}>
         <ReorderableList
           listRef={listRef}

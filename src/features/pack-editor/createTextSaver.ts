@@ -1,8 +1,9 @@
 import { type Autosaver, createAutosaver } from '../../core/createAutosaver';
 import type { PackTextChanges } from '../../core/pack/types';
 
-interface TextSaver {
+export interface TextSaver {
   autosaver: Autosaver;
+  getUnsavedChanges(): PackTextChanges | null;
   queueChanges(changes: PackTextChanges): void;
   /** Resolves once every change queued so far is stored, and rejects if the write fails. */
   saveChanges(): Promise<void>;
@@ -31,6 +32,7 @@ export function createTextSaver(saveText: (changes: PackTextChanges) => Promise<
   const autosaver = createAutosaver(writeChanges);
   return {
     autosaver,
+    getUnsavedChanges: () => unsavedChanges,
     queueChanges(changes) {
       unsavedChanges = mergeTextChanges(unsavedChanges, changes);
       autosaver.markChanged();

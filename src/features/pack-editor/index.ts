@@ -1,1 +1,2 @@
 export { PackEditorScreen } from './PackEditorScreen';
+export { TextSaverProvider } from './TextSaverProvider';

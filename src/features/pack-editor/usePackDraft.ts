@@ -1,10 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
-import { createTextSaver, mergeTextChanges } from './createTextSaver';
+import { mergeTextChanges } from './createTextSaver';
+import { useTextSaver } from './TextSaverProvider';
 import type { SaveState } from '../../core/createAutosaver';
 import type { PackOutline, PackTextChanges } from '../../core/pack/types';
-import { useServices } from '../../services/useServices';
+import { useSnackbar } from '../../ui/Snackbar';
+import { describeBackgroundSaveError } from '../save-status';
 
 export interface PackDraft {
   /** The stored pack with the typed text applied, whether or not that text is stored yet. */
@@ -18,16 +20,18 @@ export interface PackDraft {
 
 /** Saves text as it is typed. `storedPack.id` must not change. */
 export function usePackDraft(storedPack: PackOutline): PackDraft {
-  const { packRepository, appLifecycle } = useServices();
-  const [typedText, setTypedText] = useState<PackTextChanges>({});
-  const [{ autosaver, queueChanges, saveChanges }] = useState(() =>
-    createTextSaver((changes) => packRepository.saveText(storedPack.id, changes)),
-  );
+  const showSnackbar = useSnackbar();
+  const { autosaver, getUnsavedChanges, queueChanges, saveChanges } = useTextSaver(storedPack.id);
+  const [typedText, setTypedText] = useState(() => getUnsavedChanges() ?? {});
   const saveState = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
 
-  useEffect(() => appLifecycle.subscribe(autosaver.flushChanges), [appLifecycle, autosaver]);
-  // A retry after the user has left could overwrite text typed on a later visit.
-  useEffect(() => autosaver.cancelRetry, [autosaver]);
+  useEffect(
+    () => () => {
+      if (autosaver.getState().status !== 'saving') return;
+      saveChanges().catch((error: unknown) => showSnackbar(describeBackgroundSaveError(error)));
+    },
+    [autosaver, saveChanges, showSnackbar],
+  );
 
   // A screen that covers this one can edit the same pack, so stored text takes over on blur.
   useFocusEffect(

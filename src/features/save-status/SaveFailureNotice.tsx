@@ -9,15 +9,12 @@ import { describeError } from '../../ui/describeError';
 
 interface SaveFailureNoticeProps {
   saveState: SaveState;
-  /** Says what leaving does to the unsaved changes. */
-  leaveMessage: string;
   onRetry: () => void;
 }
 
 /** While saving fails, shows the cause and asks before the screen is removed. */
 export function SaveFailureNotice({
   saveState,
-  leaveMessage,
   onRetry,
 }: SaveFailureNoticeProps): ReactElement | null {
   const navigation = useNavigation();
@@ -38,7 +35,7 @@ export function SaveFailureNotice({
       {blockedAction && (
         <ConfirmSheet
           title="Leave without saving?"
-          message={leaveMessage}
+          message="The app keeps trying to save your last changes. If it closes first, they are lost."
           confirmLabel="Leave"
           cancelLabel="Keep editing"
           onConfirm={() => navigation.dispatch(blockedAction)}

@@ -6,7 +6,6 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { Platform } from 'react-native';
 import { useStore } from 'react-redux';
 
 import {
@@ -16,8 +15,8 @@ import {
 } from './createSessionManager';
 import type { EditorRootState } from '../../../core/editor/editSessionSlice';
 import { useServices } from '../../../services/useServices';
-import { describeError } from '../../../ui/describeError';
 import { useSnackbar } from '../../../ui/Snackbar';
+import { describeBackgroundSaveError, useAutosaveGuards } from '../../save-status';
 
 const SessionManagerContext = createContext<SessionManager | null>(null);
 
@@ -28,24 +27,10 @@ export function EditSessionProvider({ children }: { children: ReactNode }): Reac
   const showSnackbar = useSnackbar();
   const [manager] = useState(() =>
     createSessionManager(store, services, (error) =>
-      showSnackbar({
-        title: describeError(error).title,
-        detail: 'Your last changes are not saved yet. Keep the app open while it tries again.',
-      }),
+      showSnackbar(describeBackgroundSaveError(error)),
     ),
   );
-
-  // Becoming active also flushes, because the user may have left the app to free space.
-  useEffect(() => services.appLifecycle.subscribe(manager.flushSessions), [services, manager]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const guardUnload = (event: BeforeUnloadEvent): void => {
-      if (manager.hasUnsavedEdits()) event.preventDefault();
-    };
-    window.addEventListener('beforeunload', guardUnload);
-    return () => window.removeEventListener('beforeunload', guardUnload);
-  }, [manager]);
+  useAutosaveGuards(manager.flushSessions, manager.hasUnsavedEdits);
 
   return <SessionManagerContext value={manager}>{children}</SessionManagerContext>;
 }
