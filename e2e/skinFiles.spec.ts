@@ -2,6 +2,7 @@ import { PNG } from 'pngjs';
 
 import { createPngFile, downloadFile } from './support/files';
 import { getButton, getSheetButton } from './support/locators';
+import { expectEntryNames } from './support/packs';
 import {
   chooseSkinAction,
   createBlankSkin,
@@ -17,6 +18,8 @@ import {
   TEXTURE_BYTE_LENGTH,
   TRANSPARENT,
 } from '../src/core/skin/pixels';
+import { buildBackupBytes, createLocalSkin } from '../test/backupFixtures';
+import { createPackFiles, zipFiles } from '../test/packFixtures';
 import { createSkinFixture, listChangedPixelIndices } from '../test/skinFixtures';
 
 const OPAQUE_BLACK = 0x000000ff;
@@ -100,6 +103,25 @@ test('files dropped on another tab appear in My Skins', async ({ page }) => {
 
   await expect(page).toHaveURL('/skins');
   await expectSkinNames(page, ['Fox', 'Legacy']);
+});
+
+test('a dropped pack opens, and any other dropped archive says where it goes', async ({ page }) => {
+  const packFile = { name: 'Castle.MCPACK', buffer: await zipFiles(createPackFiles()) };
+  const backupBytes = await buildBackupBytes({ skins: [createLocalSkin(1)] });
+  await page.goto('/skins');
+  await expect(page.getByText('No skins yet')).toBeVisible();
+
+  await dropFiles(page, [{ name: 'backup.zip', buffer: backupBytes }]);
+  await expect(page.getByTestId('snackbar')).toContainText('This is a backup');
+
+  await dropFiles(page, [packFile, SLIM_FILE]);
+  await expect(page.getByRole('dialog')).toContainText('Open a pack from Packs');
+  await getSheetButton(page, 'Done').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await dropFiles(page, [packFile]);
+  await getSheetButton(page, 'Import pack').tap();
+  await expectEntryNames(page, ['Knight', 'Archer']);
 });
 
 test('a file dropped on the editor opens, and the previous skin keeps its edit', async ({

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { BROWSER_STACK_PROPS } from './browserStackProps';
-import { IncomingFileImporter } from '../features/skin-import';
+import { IncomingFileImporter } from '../features/incoming-files';
 import { ThumbnailProvider } from '../features/thumbnails';
 import { SheetHost } from '../ui/SheetHost';
 import { useTheme } from '../ui/theme';

@@ -6,6 +6,8 @@ export const LIMITS = {
   pngFileBytes: 16 * BYTES_PER_MEGABYTE,
   packArchiveBytes: 64 * BYTES_PER_MEGABYTE,
   packEntryCount: 1000,
+  /** Parsing JSON can take 30 times its size in memory. A full pack's skins.json has 0.2 MB. */
+  packTextFileBytes: 2 * BYTES_PER_MEGABYTE,
   inflatedFileBytes: 16 * BYTES_PER_MEGABYTE,
   inflatedTotalBytes: 256 * BYTES_PER_MEGABYTE,
   librarySkinCount: 50_000,

@@ -13,6 +13,10 @@ const DESCRIPTIONS: Record<string, ErrorDescription | undefined> = {
     title: 'Not a valid PNG',
     detail: 'The file is damaged or is another kind of picture.',
   },
+  UNEXPECTED_ARCHIVE: {
+    title: 'Not a single skin',
+    detail: 'Open a pack from Packs, or restore a backup from About.',
+  },
   UNREADABLE_FILE: {
     title: 'Could not open the file',
     detail: 'It may have been moved, or may still be downloading.',
@@ -66,6 +70,7 @@ function describeLimit(limitName: LimitName): ErrorDescription {
   }
   const qualifiers: Partial<Record<LimitName, string>> = {
     inflatedFileBytes: ' for each file inside it',
+    packTextFileBytes: ' for each text file inside it',
     backupFileBytes: ' for each file inside it',
     inflatedTotalBytes: ' when unpacked',
   };

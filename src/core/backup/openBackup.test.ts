@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { str as computeCrc32 } from 'crc-32';
 import JSZip from 'jszip';
 import { PNG } from 'pngjs';
 
@@ -97,6 +98,24 @@ test.each([
   ],
 ])('rejects %s with %s', async (_, code, createBytes) => {
   await expect(openBackup(await createBytes())).rejects.toMatchObject({ code });
+});
+
+test('rejects more records than a backup can be written with', async () => {
+  const records = JSON.stringify({
+    skins: Array(LIMITS.backupTextureCount + 1).fill({}),
+    packs: [],
+  });
+  const header = {
+    format: FORMAT_NAME,
+    formatVersion: FORMAT_VERSION,
+    recordsCrc32: computeCrc32(records) >>> 0,
+  };
+  const archive = new JSZip()
+    .file('backup.json', JSON.stringify(header))
+    .file('records.json', records);
+  await expect(
+    openBackup(await archive.generateAsync({ type: 'uint8array' })),
+  ).rejects.toMatchObject({ code: 'DAMAGED_BACKUP', cause: { limitName: 'backupTextureCount' } });
 });
 
 test('rejects a texture of another size', async () => {

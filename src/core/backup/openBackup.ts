@@ -15,7 +15,7 @@ import {
   skinRecordSchema,
 } from './backupFormat';
 import type { BackupReader, EntryListener } from './types';
-import { LIMITS } from '../limits';
+import { assertWithinLimit, LIMITS } from '../limits';
 import { parseVersion } from '../pack/packVersion';
 import type { PackEntry, SkinPack } from '../pack/types';
 import { readPngDimensions } from '../png/pngChunks';
@@ -114,10 +114,13 @@ async function createReader(readFile: ReadFile): Promise<BackupReader> {
     throw new BackupError('DAMAGED_BACKUP', `${RECORDS_PATH} must have the CRC ${recordsCrc32}`);
   }
   const { skins, packs } = recordsSchema.validateSync(parseJson(recordsBytes), STRICT);
+  const entryCount = packs.flatMap((pack) => pack.entries).length;
+  // Records can share one small PNG, so the archive's size does not bound what they would store.
+  assertWithinLimit('backupTextureCount', skins.length + entryCount);
   return {
     skinCount: skins.length,
     packCount: packs.length,
-    entryCount: packs.flatMap((pack) => pack.entries).length,
+    entryCount,
     readSkin: (index) => readSkin(readFile, skins[index]).catch(throwBackupError),
     readPack: (index, onEntry) => readPack(readFile, packs[index], onEntry).catch(throwBackupError),
   };

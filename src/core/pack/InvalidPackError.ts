@@ -1,7 +1,8 @@
 import { CodedError } from '../CodedError';
 
 export type InvalidPackReason =
-  | { kind: 'invalidArchive' | 'notSkinPack' | 'nestedArchive' | 'missingSkinList' }
+  | { kind: 'invalidArchive' | 'notSkinPack' | 'backup' | 'nestedArchive' | 'missingSkinList' }
+  | { kind: 'invalidEncoding'; fileName: string }
   | { kind: 'invalidJson'; fileName: string; lineNumber: number };
 
 export class InvalidPackError extends CodedError<'INVALID_PACK'> {

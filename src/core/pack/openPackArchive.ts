@@ -1,5 +1,6 @@
-import { InvalidPackError } from './InvalidPackError';
+import { InvalidPackError, type InvalidPackReason } from './InvalidPackError';
 import { SKIN_LIST_PATH } from './packFormat';
+import { HEADER_PATH as BACKUP_HEADER_PATH } from '../backup/backupFormat';
 import { assertWithinLimit } from '../limits';
 import { openZip, type ZipLimits } from '../zip/openZip';
 
@@ -16,7 +17,7 @@ export interface PackArchive {
   hasOtherPacks: boolean;
   /** Ignores letter case and the kind of slash. Returns null for a missing file. */
   readFile(path: string): Promise<Uint8Array | null>;
-  /** Decodes UTF-8 and drops a BOM. */
+  /** Decodes UTF-8 and drops a BOM. Another encoding is `INVALID_PACK`. */
   readText(path: string): Promise<string | null>;
 }
 
@@ -28,6 +29,23 @@ function normalizePath(path: string): string {
 
 function isMacMetadata(path: string): boolean {
   return /(^|[\\/])(__MACOSX[\\/]|\._)/i.test(path);
+}
+
+/** Identifies an archive that has no skins.json. */
+function classifyArchive(lowercasePaths: string[]): InvalidPackReason {
+  const hasPathSuffix = (suffix: string): boolean =>
+    lowercasePaths.some((path) => `/${path}`.endsWith(suffix));
+  if (hasPathSuffix('.mcpack')) return { kind: 'nestedArchive' };
+  return { kind: hasPathSuffix(`/${BACKUP_HEADER_PATH}`) ? 'backup' : 'notSkinPack' };
+}
+
+function decodeText(bytes: Uint8Array, fileName: string): string {
+  assertWithinLimit('packTextFileBytes', bytes.length);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new InvalidPackError({ kind: 'invalidEncoding', fileName }, { cause });
+  }
 }
 
 /** Opens the outermost skin pack. Rejects with `INVALID_PACK`, `INVALID_ZIP` or `LIMIT_EXCEEDED`. */
@@ -46,10 +64,7 @@ export async function openPackArchive(bytes: Uint8Array): Promise<PackArchive> {
     .filter((path) => `/${path}`.toLowerCase().endsWith(`/${SKIN_LIST_PATH}`))
     .map((path) => path.slice(0, -SKIN_LIST_PATH.length))
     .sort((left, right) => left.split('/').length - right.split('/').length);
-  if (rootPrefixes.length === 0) {
-    const hasNestedPack = lowercasePaths.some((path) => path.endsWith('.mcpack'));
-    throw new InvalidPackError({ kind: hasNestedPack ? 'nestedArchive' : 'notSkinPack' });
-  }
+  if (rootPrefixes.length === 0) throw new InvalidPackError(classifyArchive(lowercasePaths));
   const [rootPrefix] = rootPrefixes;
   const lowercasePrefix = rootPrefix.toLowerCase();
 
@@ -68,7 +83,7 @@ export async function openPackArchive(bytes: Uint8Array): Promise<PackArchive> {
     readFile,
     async readText(path) {
       const fileBytes = await readFile(path);
-      return fileBytes && new TextDecoder().decode(fileBytes);
+      return fileBytes && decodeText(fileBytes, path);
     },
   };
 }

@@ -196,6 +196,15 @@ test('a pack that is already stored becomes a copy', () => {
 test.each([
   [{ kind: 'notSkinPack' }, { 'manifest.json': { modules: [{ type: 'resources' }] } }],
   [{ kind: 'nestedArchive' }, { 'Castle.mcpack': 'PK' }],
+  [{ kind: 'backup' }, { 'backup.json': {} }],
+  [
+    { kind: 'invalidEncoding', fileName: 'skins.json' },
+    { 'skins.json': Buffer.from('\ufeff{}', 'utf16le') },
+  ],
+  [
+    { kind: 'invalidEncoding', fileName: 'texts/en_us.lang' },
+    { 'skins.json': { skins: [] }, 'texts/en_US.lang': Buffer.from('a=Café\n', 'latin1') },
+  ],
   [{ kind: 'missingSkinList' }, { 'skins.json': { skins: {} } }],
   [
     { kind: 'invalidJson', fileName: 'skins.json', lineNumber: 3 },
@@ -233,7 +242,10 @@ test('accepts entries up to the limit, and no more', async () => {
   await expect(parseEntries(1001)).rejects.toMatchObject({ limitName: 'packEntryCount' });
 });
 
-test('enforces the limits on the archive and on an inflated texture', async () => {
+test('enforces the limits on the archive, a text file and an inflated texture', async () => {
+  await expect(
+    parseMcpack(await zipFiles({ 'skins.json': ' '.repeat(LIMITS.packTextFileBytes + 1) })),
+  ).rejects.toMatchObject({ limitName: 'packTextFileBytes' });
   await expect(parseMcpack(new Uint8Array(LIMITS.packArchiveBytes + 1))).rejects.toMatchObject({
     limitName: 'packArchiveBytes',
   });

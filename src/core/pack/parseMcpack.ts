@@ -81,7 +81,9 @@ function listOmittedFeatures(
     customGeometry: skins.some((skin) => skin.geometry && !getDeclaredModel(skin)),
     capes: skins.some((skin) => skin.cape),
     animations: skins.some((skin) => Object.keys(coerceObject(skin.animations)).length > 0),
-    lockedSkins: skins.some((skin) => skin.type && coerceText(skin.type).toLowerCase() !== 'free'),
+    lockedSkins: skins.some(
+      (skin) => skin.type && coerceText(skin.type).trim().toLowerCase() !== 'free',
+    ),
     otherLanguages: hasOtherLanguages,
     packIcon: archive.paths.includes('pack_icon.png'),
     otherPacks: archive.hasOtherPacks,

@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 
 import { assertBoundedDirectory } from './assertBoundedDirectory';
 import { InvalidZipError } from './InvalidZipError';
+import { concatenateBytes } from '../concatenateBytes';
 import { assertWithinLimit, type LimitName } from '../limits';
 
 declare module 'jszip' {
@@ -24,16 +25,6 @@ export interface ZipReader {
   paths: string[];
   /** Inflates one file. Rejects with `LIMIT_EXCEEDED`, or `INVALID_ZIP` if it is missing or damaged. */
   readFile(path: string): Promise<Uint8Array>;
-}
-
-function concatenateChunks(chunks: Uint8Array[], byteLength: number): Uint8Array {
-  const bytes = new Uint8Array(byteLength);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /**
@@ -73,7 +64,7 @@ export async function openZip(bytes: Uint8Array, limits: ZipLimits): Promise<Zip
           .on('error', (cause) =>
             reject(new InvalidZipError(`inflating ${path} failed: ${String(cause)}`, { cause })),
           )
-          .on('end', () => resolve(concatenateChunks(chunks, byteLength)))
+          .on('end', () => resolve(concatenateBytes(chunks)))
           .resume();
       }),
   };

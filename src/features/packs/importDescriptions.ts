@@ -29,17 +29,24 @@ export function describeInvalidPack(reason: InvalidPackReason): ErrorDescription
     case 'invalidArchive':
       return {
         title: 'Not a skin pack',
-        detail: 'The file is damaged, or is not a .mcpack or .zip.',
+        detail: 'The file is damaged, has a password, or is not a .mcpack or .zip.',
       };
     case 'notSkinPack':
       return {
         title: 'Not a skin pack',
-        detail: 'It has no skins.json. It may be a resource pack, an add-on, a world or a backup.',
+        detail: 'It has no skins.json. It may be a resource pack, an add-on or a world.',
       };
+    case 'backup':
+      return { title: 'This is a backup', detail: 'Open About, then choose Restore a backup.' };
     case 'nestedArchive':
       return { title: 'The pack is inside this file', detail: 'Unzip it, then open the .mcpack.' };
     case 'missingSkinList':
       return { title: 'This pack is damaged', detail: 'skins.json has no list of skins.' };
+    case 'invalidEncoding':
+      return {
+        title: 'Could not read this pack',
+        detail: `${reason.fileName} must be saved as UTF-8.`,
+      };
     case 'invalidJson':
       return {
         title: 'This pack is damaged',

@@ -6,6 +6,7 @@ import { ImportSummarySheet } from './ImportSummarySheet';
 import { InvalidPackError } from '../../core/pack/InvalidPackError';
 import { type ImportIdentity, resolveImportIdentity } from '../../core/pack/packIdentity';
 import { type ParsedMcpack, parseMcpack } from '../../core/pack/parseMcpack';
+import type { InputFile } from '../../platform/types';
 import { useServices } from '../../services/useServices';
 import { ProgressOverlay } from '../../ui/ProgressOverlay';
 import { useSnackbar } from '../../ui/Snackbar';
@@ -17,6 +18,8 @@ interface PendingImport extends ImportIdentity {
 
 interface PackImport {
   /** Reads a file and shows its summary. Nothing is stored until the user confirms. */
+  openPackFile: (file: InputFile) => Promise<void>;
+  /** Does the same with a file from the system picker. */
   pickPackFile: () => void;
   /** Render it in the screen. */
   importOverlays: ReactElement;
@@ -28,9 +31,9 @@ export function usePackImport(): PackImport {
   const { status, runTask } = useTask();
   const [pendingImport, setPendingImport] = useState<PendingImport | null>(null);
 
-  const pickPackFile = (): Promise<void> =>
+  const showSummary = (getFile: () => Promise<InputFile | null>): Promise<void> =>
     runTask('Reading the pack', async (onProgress) => {
-      const file = await filePicker.pickArchive();
+      const file = await getFile();
       if (!file) return;
       showSnackbar(null);
       try {
@@ -51,7 +54,8 @@ export function usePackImport(): PackImport {
     });
 
   return {
-    pickPackFile,
+    openPackFile: (file) => showSummary(async () => file),
+    pickPackFile: () => showSummary(() => filePicker.pickArchive()),
     importOverlays: (
       <>
         {pendingImport && (

@@ -1,3 +1,4 @@
+import { CodedError } from '../../core/CodedError';
 import type { ProgressListener } from '../../core/progress';
 import { type DecodedSkin, decodeSkinPng } from '../../core/skin/skinPng';
 import type { InputFile } from '../../platform/types';
@@ -6,6 +7,10 @@ export interface SkinFileResults {
   /** `name` is the file name without its extension. */
   skins: (DecodedSkin & { name: string })[];
   failures: { fileName: string; error: unknown }[];
+}
+
+export function hasArchiveExtension(file: InputFile): boolean {
+  return /\.(mcpack|zip)$/i.test(file.name);
 }
 
 /** Decodes each file on its own, so that a bad file does not stop the others. */
@@ -18,7 +23,12 @@ export async function readSkinFiles(
     try {
       const skin = decodeSkinPng(await file.readBytes('pngFileBytes'));
       results.skins.push({ ...skin, name: file.name.replace(/(\.(png|jpe?g))+$/i, '') });
-    } catch (error) {
+    } catch (cause) {
+      const error = hasArchiveExtension(file)
+        ? new CodedError('UNEXPECTED_ARCHIVE', `file must be a PNG, received ${file.name}`, {
+            cause,
+          })
+        : cause;
       results.failures.push({ fileName: file.name, error });
     }
     await onProgress({ completedCount: index + 1, totalCount: files.length });

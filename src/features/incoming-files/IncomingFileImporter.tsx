@@ -1,7 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { useSkinImport } from './useSkinImport';
 import { createSerialQueue } from '../../core/createSerialQueue';
 import type { InputFile } from '../../platform/types';
 import { useServices } from '../../services/useServices';
@@ -9,6 +8,8 @@ import { ProgressOverlay } from '../../ui/ProgressOverlay';
 import { useHasOpenSheet } from '../../ui/SheetHost';
 import { useSnackbar } from '../../ui/Snackbar';
 import { useTask } from '../../ui/useTask';
+import { usePackImport } from '../packs';
+import { hasArchiveExtension, useSkinImport } from '../skin-import';
 
 /** Imports files from "Open with" and from drag and drop, on any screen. */
 export function IncomingFileImporter(): ReactElement {
@@ -16,6 +17,7 @@ export function IncomingFileImporter(): ReactElement {
   const showSnackbar = useSnackbar();
   const { status, runTask } = useTask();
   const { importSkinFiles, importReportSheet } = useSkinImport();
+  const { openPackFile, importOverlays } = usePackImport();
   const isEditorOpen = usePathname().startsWith('/skins/');
   const hasOpenSheet = useHasOpenSheet();
 
@@ -36,9 +38,11 @@ export function IncomingFileImporter(): ReactElement {
   });
 
   const importFiles = useEffectEvent((files: InputFile[]) =>
-    runTask('Importing', (onProgress) =>
-      importSkinFiles(files, { onProgress, onImported: (skinId) => showImportedSkins(skinId) }),
-    ),
+    files.length === 1 && hasArchiveExtension(files[0]) && !hasOpenSheet
+      ? openPackFile(files[0])
+      : runTask('Importing', (onProgress) =>
+          importSkinFiles(files, { onProgress, onImported: (skinId) => showImportedSkins(skinId) }),
+        ),
   );
 
   useEffect(() => {
@@ -50,6 +54,7 @@ export function IncomingFileImporter(): ReactElement {
   return (
     <>
       {importReportSheet}
+      {importOverlays}
       <ProgressOverlay status={status} />
     </>
   );

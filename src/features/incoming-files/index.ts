@@ -1,0 +1,1 @@
+export { IncomingFileImporter } from './IncomingFileImporter';
