@@ -9,7 +9,7 @@ import {
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from './Text';
-import { CORNER_RADIUS, createThemedStyles, SPACING } from './theme';
+import { CORNER_RADIUS, createThemedStyles, SPACING, TOUCH_BLOCKING_COLOR } from './theme';
 import { Touchable } from './Touchable';
 
 const DEFAULT_DURATION_MS = 4000;
@@ -103,13 +103,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
     pointerEvents: 'box-none',
   },
-  fullWidth: { width: '100%' },
+  fullWidth: { width: '100%', justifyContent: 'space-between' },
+  // On a phone, `flexGrow` here would widen a short message to the whole screen.
   texts: {
-    flexGrow: 1,
     flexShrink: 1,
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'none',
   },
-  action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  action: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: TOUCH_BLOCKING_COLOR,
+  },
 }));

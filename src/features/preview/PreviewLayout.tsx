@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../ui/Screen';
 import { StageLayout } from '../../ui/StageLayout';
@@ -17,6 +18,7 @@ interface PreviewLayoutProps {
 
 /** Puts the controls below the 3D view, or beside it in landscape. */
 export function PreviewLayout({ header, controls, children }: PreviewLayoutProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const hasSidePanel = width > height && width >= SIDE_PANEL_WIDTH_DP + MIN_STAGE_WIDTH_DP;
   const panel = <View style={styles.controls}>{controls}</View>;
@@ -26,7 +28,11 @@ export function PreviewLayout({ header, controls, children }: PreviewLayoutProps
     </ScrollView>
   );
   return (
-    <Screen header={header} footer={!hasSidePanel && panel}>
+    <Screen
+      header={header}
+      footer={!hasSidePanel && panel}
+      overlayInset={hasSidePanel ? bottom : 0}
+    >
       <StageLayout sidePanel={sidePanel}>{children}</StageLayout>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -32,7 +33,7 @@ export function OrbitGizmo({ cameras, isolatedPart }: OrbitGizmoProps): ReactEle
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // A browser sends a click after a mouse drag.
   const wasDragged = useSharedValue(false);
-  useBackHandler(isMenuOpen, () => setIsMenuOpen(false));
+  useBackHandler(useIsFocused() && isMenuOpen, () => setIsMenuOpen(false));
 
   const dragGesture = useMemo(
     () =>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -36,7 +37,7 @@ export function BodyPartsControl({
 }: BodyPartsControlProps): ReactElement {
   const styles = useStyles();
   const [action, setAction] = useState<'isolate' | 'hide'>('isolate');
-  useBackHandler(isExpanded, () => onExpandedChange(false));
+  useBackHandler(useIsFocused() && isExpanded, () => onExpandedChange(false));
   const visibleParts = BODY_PARTS.filter((part) => !hiddenParts.includes(part));
 
   const applyAction = (bodyPart: BodyPart): void => {
