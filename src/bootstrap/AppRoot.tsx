@@ -2,7 +2,7 @@ import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
 import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { AppProviders } from './AppProviders';
@@ -21,9 +21,13 @@ const FONTS = {
 
 type StartupResult = { services: Services } | { error: unknown };
 
+/** Separate from `AppRoot`, because `ExpoRoot` remounts every screen when it renders again. */
+function ColorSchemeProvider({ children }: { children: ReactNode }): ReactElement {
+  return <ColorSchemeContext value={useColorScheme()}>{children}</ColorSchemeContext>;
+}
+
 /** The whole app. An entry point supplies the remote data sources. */
 export function AppRoot({ sources }: { sources: Sources }): ReactElement | null {
-  const colorScheme = useColorScheme();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [result, setResult] = useState<StartupResult | null>(null);
 
@@ -36,7 +40,7 @@ export function AppRoot({ sources }: { sources: Sources }): ReactElement | null 
 
   if (!result || !(areFontsLoaded || fontError)) return null;
   return (
-    <ColorSchemeContext value={colorScheme}>
+    <ColorSchemeProvider>
       {'error' in result ? (
         <StartupErrorScreen error={result.error} />
       ) : (
@@ -44,6 +48,6 @@ export function AppRoot({ sources }: { sources: Sources }): ReactElement | null 
           <ExpoRoot context={routeContext} />
         </AppProviders>
       )}
-    </ColorSchemeContext>
+    </ColorSchemeProvider>
   );
 }
