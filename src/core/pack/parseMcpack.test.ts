@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { resolveImportIdentity } from './packIdentity';
 import { parseMcpack } from './parseMcpack';
 import {
@@ -8,6 +10,7 @@ import {
   SKINS_UUID,
   zipFiles,
 } from '../../../test/packFixtures';
+import { assemblePng, createPngHeader } from '../../../test/pngFixtures';
 import { LIMITS } from '../limits';
 
 const LANG_PATH = 'texts/en_US.lang';
@@ -254,4 +257,13 @@ test('enforces the limits on the archive, a text file and an inflated texture', 
       (files) => (files['knight.png'] = new Uint8Array(LIMITS.inflatedFileBytes + 1)),
     ),
   ).rejects.toMatchObject({ limitName: 'inflatedFileBytes' });
+});
+
+test('stops once its damaged PNGs could have inflated beyond the total limit', async () => {
+  const png = assemblePng(createPngHeader(), [...randomBytes(60_000)]);
+  const skins = Array.from({ length: 5 }, (_, index) => ({ texture: `${index}.png` }));
+  const textures = Object.fromEntries(skins.map(({ texture }) => [texture, png]));
+  await expect(
+    parseMcpack(await zipFiles({ 'skins.json': { skins }, ...textures })),
+  ).rejects.toMatchObject({ limitName: 'inflatedTotalBytes' });
 });

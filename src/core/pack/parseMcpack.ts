@@ -1,3 +1,4 @@
+import { createTextureReader, type TextureFailure } from './createTextureReader';
 import { InvalidPackError } from './InvalidPackError';
 import { openPackArchive, type PackArchive } from './openPackArchive';
 import { GEOMETRY_IDS, MANIFEST_PATH, SKIN_LIST_PATH } from './packFormat';
@@ -9,13 +10,9 @@ import type { Mcpack } from './types';
 import { hasErrorCode } from '../CodedError';
 import { assertWithinLimit } from '../limits';
 import type { ProgressListener } from '../progress';
-import { type DecodedSkin, decodeSkinPng, InvalidDimensionsError } from '../skin/skinPng';
+import type { DecodedSkin } from '../skin/skinPng';
 import type { SkinModel } from '../skin/types';
 import { truncateCodePoints } from '../text/normalization';
-
-type TextureFailure =
-  | { reason: 'missingTexture' | 'invalidTexture' }
-  | { reason: 'unsupportedSize'; width: number; height: number };
 
 export type SkippedEntry = TextureFailure & { localName: string };
 
@@ -52,24 +49,6 @@ function getDeclaredModel(skin: JsonObject): SkinModel | undefined {
 
 async function readJsonFile(archive: PackArchive, path: string): Promise<JsonObject> {
   return parsePackJson((await archive.readText(path)) ?? '{}', path);
-}
-
-async function readTexture(
-  archive: PackArchive,
-  path: string,
-): Promise<DecodedSkin | TextureFailure> {
-  try {
-    const bytes = await archive.readFile(path);
-    return bytes ? decodeSkinPng(bytes) : { reason: 'missingTexture' };
-  } catch (error) {
-    if (error instanceof InvalidDimensionsError) {
-      return { reason: 'unsupportedSize', width: error.width, height: error.height };
-    }
-    if (hasErrorCode(error, 'INVALID_PNG') || hasErrorCode(error, 'INVALID_ZIP')) {
-      return { reason: 'invalidTexture' };
-    }
-    throw error;
-  }
 }
 
 function listOmittedFeatures(
@@ -127,11 +106,9 @@ async function readPack(
   };
 
   const allocateName = createEntryNameAllocator();
-  const texturesByPath = new Map<string, DecodedSkin | TextureFailure>();
+  const readTexture = createTextureReader(archive);
   for (const [index, skin] of skins.entries()) {
-    const path = coerceText(skin.texture).trim();
-    const texture = texturesByPath.get(path) ?? (await readTexture(archive, path));
-    texturesByPath.set(path, texture);
+    const texture = await readTexture(coerceText(skin.texture).trim());
     if ('reason' in texture) {
       result.skippedEntries.push({ ...texture, localName: createName(text.getSkinName(skin)) });
     } else {

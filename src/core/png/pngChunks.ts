@@ -9,8 +9,12 @@ const CHUNK_OVERHEAD_BYTES = 12;
 const CHUNK_TYPES = { IHDR: 0x49484452, IDAT: 0x49444154, IEND: 0x49454e44 };
 
 export class InvalidPngError extends CodedError<'INVALID_PNG'> {
-  constructor(message: string, options?: ErrorOptions) {
+  /** An upper bound on the data that was inflated before the failure. */
+  readonly maxInflatedByteLength: number;
+
+  constructor(message: string, options?: ErrorOptions & { maxInflatedByteLength: number }) {
     super('INVALID_PNG', message, options);
+    this.maxInflatedByteLength = options?.maxInflatedByteLength ?? 0;
   }
 }
 

@@ -3,8 +3,8 @@ import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import { PNG } from 'pngjs';
 
-import { assemblePng, createPngChunk, createPngHeader } from '../../../test/pngFixtures';
 import { decodePng, encodePng } from './pngCodec';
+import { assemblePng, createPngChunk, createPngHeader } from '../../../test/pngFixtures';
 
 const BLANK_SCANLINES = new Uint8Array(64 * 257);
 const VALID_PNG = assemblePng(createPngHeader(), BLANK_SCANLINES);

@@ -10,6 +10,7 @@ const MAX_PIXEL_COUNT = 2048 * 2048;
 /** Twice the size of 16-bit RGBA. The decoder inflates all of the data, so this bounds memory. */
 const MAX_COMPRESSED_BYTES_PER_PIXEL = 16;
 const MIN_COMPRESSED_LIMIT_BYTES = 64 * 1024;
+const MAX_DEFLATE_RATIO = 1032;
 
 /** An image with 8-bit RGBA `pixels` in row-major order. */
 export interface RgbaImage extends ImageSize {
@@ -46,7 +47,10 @@ export function decodePng(bytes: Uint8Array): RgbaImage {
     const { data } = PNG.sync.read(wrapInBuffer(bytes.subarray(0, endOffset)));
     return { width, height, pixels: new Uint8Array(data) };
   } catch (cause) {
-    throw new InvalidPngError(`PNG decoding failed: ${String(cause)}`, { cause });
+    throw new InvalidPngError(`PNG decoding failed: ${String(cause)}`, {
+      cause,
+      maxInflatedByteLength: compressedByteLength * MAX_DEFLATE_RATIO,
+    });
   }
 }
 
