@@ -3,6 +3,7 @@ import { getRadio, getSwitch, waitUntilSaved } from './support/editor';
 import { openFixtureEditor } from './support/fixtureEditor';
 import { countRenderedFrames, getGlStatistics, waitUntilGlIdle } from './support/glInstrumentation';
 import { getButton, getSheetButton } from './support/locators';
+import { installReactCommitCounter } from './support/reactCommits';
 import { createBlankSkin, exportEditorPixels } from './support/skins';
 import { expect, test } from './support/test';
 import { createTouchDriver } from '../scripts/touchDriver';
@@ -21,15 +22,7 @@ async function openPreview(page) {
 test('the editor renders on demand, without React or a blocking call in a stroke', async ({
   page,
 }) => {
-  await page.addInitScript(() => {
-    window.reactCommitCount = 0;
-    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot: () => window.reactCommitCount++,
-    };
-  });
-  const getCommitCount = () => page.evaluate(() => window.reactCommitCount);
+  const getCommitCount = await installReactCommitCounter(page);
   await openFixtureEditor(page);
   const initial = await getGlStatistics(page);
   const touch = await createTouchDriver(page);
