@@ -15,6 +15,8 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    // Babel takes tens of seconds for three's two large files.
+    transform: { '/node_modules/three/': '<rootDir>/test/esbuildTransformer.js' },
     transformIgnorePatterns,
     moduleNameMapper: {
       ...moduleNameMapper,

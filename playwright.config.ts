@@ -2,6 +2,24 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromiumPath } from './scripts/chromium';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each test's window would start renderers for Chromium's own interface: 40% of a short test.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // The switch replaces Playwright's own, whose automation relies on these.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'PaintHolding',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: ['./e2e/support/setUpDemoBuild.ts'],
@@ -18,6 +36,9 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+    },
   },
 });
