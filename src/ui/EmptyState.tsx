@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { GridLines } from './GridLines';
 import { Icon, type IconSource } from './Icon';
+import { FLOATING_ACTION_CLEARANCE } from './Screen';
 import { Text } from './Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING } from './theme';
 import { useIsShortLandscape } from './useIsShortLandscape';
@@ -72,7 +73,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.xl,
     padding: SPACING.xl,
   },
-  row: { flexDirection: 'row' },
+  row: {
+    flexDirection: 'row',
+    paddingHorizontal: FLOATING_ACTION_CLEARANCE,
+    paddingVertical: SPACING.md,
+  },
   rowItem: { flexShrink: 1 },
   picture: { alignSelf: 'center', marginBottom: SPACING.lg },
   tile: {

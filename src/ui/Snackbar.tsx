@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Text } from './Text';
+import { PINNED_FONT_SCALE, Text } from './Text';
 import { CORNER_RADIUS, createThemedStyles, SPACING, TOUCH_BLOCKING_COLOR } from './theme';
 import { Touchable } from './Touchable';
 
@@ -64,11 +64,11 @@ export function SnackbarOutlet(): ReactElement | null {
   return (
     <View role="alert" testID="snackbar" style={[styles.snackbar, action && styles.fullWidth]}>
       <View style={styles.texts}>
-        <Text variant="label" color="onInverse">
+        <Text variant="label" color="onInverse" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" color="onInverse">
+          <Text variant="caption" color="onInverse" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
             {detail}
           </Text>
         ) : null}
@@ -81,7 +81,7 @@ export function SnackbarOutlet(): ReactElement | null {
             action.onPress();
           }}
         >
-          <Text variant="label" color="inverseAccent">
+          <Text variant="label" color="inverseAccent" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
             {action.label}
           </Text>
         </Touchable>

@@ -1,4 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -50,7 +50,7 @@ export function EditorMenuSheet({
       onPress: () => onOpenSheet(editId),
     })),
     { label: 'Preview', icon: Rotate3d, isDisabled: hasSaveFailed, onPress: onOpenPreview },
-    { label: 'Rename', icon: Pencil, onPress: () => onOpenSheet('rename') },
+    { label: 'Rename', icon: TextCursorInput, onPress: () => onOpenSheet('rename') },
   ];
   return (
     <Sheet title={name} onDismiss={onDismiss}>

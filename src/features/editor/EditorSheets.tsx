@@ -23,6 +23,7 @@ interface EditorSheetsProps {
   session: OpenSession;
   name: string;
   sheet: OpenSheet | null;
+  colorSheetDockedWidth: number | undefined;
   onOpenSheet: (sheetId: SheetId) => void;
   onRenamed: (name: string) => void;
   onOpenReference: (origin: ImageOrigin) => void;
@@ -34,6 +35,7 @@ export function EditorSheets({
   session: { editor, autosaver },
   name,
   sheet,
+  colorSheetDockedWidth,
   onOpenSheet,
   onRenamed,
   onOpenReference,
@@ -75,6 +77,7 @@ export function EditorSheets({
           onChange={setColor}
           onTabChange={setColorTab}
           onOpenReference={onOpenReference}
+          dockedWidth={colorSheetDockedWidth}
           onHeightChange={onColorSheetHeightChange}
           onDismiss={onDismiss}
         />

@@ -7,12 +7,13 @@ import { EditorSheets, type OpenSheet, type SheetId } from './EditorSheets';
 import { PaintSurface } from './PaintSurface';
 import type { OpenSession } from './session/createSessionManager';
 import { useEditorActions } from './session/sessionHooks';
-import { Toolbar } from './toolbar/Toolbar';
+import { SIDE_TOOLBAR_WIDTH_DP, Toolbar } from './toolbar/Toolbar';
 import { useFlingSuppression } from './useFlingSuppression';
 import { useKeyboardShortcuts } from './useKeyboardShortcuts';
 import { useServices } from '../../services/useServices';
 import { Screen } from '../../ui/Screen';
-import { createThemedStyles } from '../../ui/theme';
+import { StageLayout } from '../../ui/StageLayout';
+import { useIsShortLandscape } from '../../ui/useIsShortLandscape';
 import { ReferencePanel, useReferenceImage } from '../editor-panels';
 
 /** Leaves the canvas at least the width of the smallest phone. */
@@ -24,10 +25,10 @@ const SNACKBAR_INSET_DP = 88;
 /** Lays out the editor for an open skin. */
 export function EditorWorkspace({ session }: { session: OpenSession }): ReactElement {
   const { editor, autosaver, skinName } = session;
-  const styles = useStyles();
   const { playLightHaptic } = useServices();
   const { setColor } = useEditorActions();
-  const isWide = useWindowDimensions().width >= MIN_SIDE_TOOLBAR_SCREEN_WIDTH;
+  const { width } = useWindowDimensions();
+  const isWide = useIsShortLandscape() || width >= MIN_SIDE_TOOLBAR_SCREEN_WIDTH;
   const safeAreaBottom = useSafeAreaInsets().bottom;
   const reference = useReferenceImage();
   const [name, setName] = useState(skinName);
@@ -53,8 +54,10 @@ export function EditorWorkspace({ session }: { session: OpenSession }): ReactEle
       onOpenColorSheet={openColorSheet}
     />
   );
-  const heightBelowCanvas = safeAreaBottom + (isWide ? 0 : footerHeight);
-  const bottomInset = sheet?.id === 'color' ? Math.max(0, colorSheetHeight - heightBelowCanvas) : 0;
+  const isCanvasCovered = sheet?.id === 'color' && !isWide;
+  const bottomInset = isCanvasCovered
+    ? Math.max(0, colorSheetHeight - safeAreaBottom - footerHeight)
+    : 0;
 
   return (
     <Screen
@@ -75,7 +78,7 @@ export function EditorWorkspace({ session }: { session: OpenSession }): ReactEle
         )
       }
     >
-      <View style={[styles.content, isWide && { paddingBottom: safeAreaBottom }]}>
+      <StageLayout sidePanel={isWide && toolbar}>
         <PaintSurface session={session} bottomInset={bottomInset}>
           {reference.image && (
             <ReferencePanel
@@ -88,12 +91,12 @@ export function EditorWorkspace({ session }: { session: OpenSession }): ReactEle
             />
           )}
         </PaintSurface>
-        {isWide && toolbar}
-      </View>
+      </StageLayout>
       <EditorSheets
         session={session}
         name={name}
         sheet={sheet}
+        colorSheetDockedWidth={isWide ? SIDE_TOOLBAR_WIDTH_DP : undefined}
         onOpenSheet={openSheet}
         onRenamed={setName}
         onOpenReference={reference.pickImage}
@@ -103,7 +106,3 @@ export function EditorWorkspace({ session }: { session: OpenSession }): ReactEle
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  content: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
-}));

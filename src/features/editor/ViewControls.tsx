@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { HiddenOuterNotice } from './HiddenOuterNotice';
@@ -12,6 +12,9 @@ import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl, type SegmentOption } from '../../ui/SegmentedControl';
 import { LAYER_OPTIONS } from '../../ui/skinLabels';
 import { createThemedStyles, SPACING } from '../../ui/theme';
+
+/** In a narrower row, full-size labels would be truncated at a large text scale. */
+const MIN_REGULAR_ROW_WIDTH_DP = 340;
 
 const MODE_OPTIONS: SegmentOption<EditorMode>[] = [
   { value: '3d', label: '3D' },
@@ -25,15 +28,22 @@ export function ViewControls({ editor }: { editor: SkinEditor }): ReactElement {
   const isGridVisible = useSetting('isGridVisible');
   const activeLayer = useSessionValue(editor, ({ layer }) => layer);
   const isOuterVisible = useSetting('isOuterVisible');
+  const [isDense, setIsDense] = useState(false);
   const canHideOuter = selectedMode === '3d' && activeLayer === 'base';
   return (
     <>
-      <View style={styles.row}>
+      <View
+        onLayout={({ nativeEvent }) =>
+          setIsDense(nativeEvent.layout.width < MIN_REGULAR_ROW_WIDTH_DP)
+        }
+        style={styles.row}
+      >
         <SegmentedControl
           label="View"
           options={MODE_OPTIONS}
           value={selectedMode}
           onChange={(mode) => updateSettings({ mode })}
+          isDense={isDense}
           style={styles.segments}
         />
         <IconButton
@@ -59,6 +69,7 @@ export function ViewControls({ editor }: { editor: SkinEditor }): ReactElement {
           options={LAYER_OPTIONS}
           value={activeLayer}
           onChange={(layer) => updatePaintScope({ skinId: editor.skinId, layer })}
+          isDense={isDense}
           style={styles.segments}
         />
       </View>
@@ -68,8 +79,14 @@ export function ViewControls({ editor }: { editor: SkinEditor }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: SPACING.xs, pointerEvents: 'box-none' },
-  segments: { flexShrink: 1, backgroundColor: colors.surface },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
+  segments: { minWidth: 96, backgroundColor: colors.surface },
   toggle: { borderWidth: 3, borderColor: colors.surface },
   lastLeadingControl: { marginRight: 'auto' },
 }));

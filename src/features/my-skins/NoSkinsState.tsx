@@ -7,21 +7,26 @@ import type { SkinTexture } from '../../core/skin/types';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { CORNER_RADIUS } from '../../ui/theme';
+import { useIsShortLandscape } from '../../ui/useIsShortLandscape';
 import { TextureThumbnail } from '../thumbnails';
 
 const BLANK_TEXTURE: SkinTexture = { pixels: createBlankPixels(), model: 'classic' };
 
-/** In a shorter window the figure would push the buttons under the "+". */
+/** In a shorter window a figure above the buttons would push them under the "+". */
 const MIN_ILLUSTRATED_HEIGHT_DP = 780;
 
 export function NoSkinsState({ actions }: { actions: AddSkinActions }): ReactElement {
   const { height } = useWindowDimensions();
+  const hasIllustration = useIsShortLandscape() || height >= MIN_ILLUSTRATED_HEIGHT_DP;
   return (
     <EmptyState
       title="No skins yet"
       illustration={
-        height >= MIN_ILLUSTRATED_HEIGHT_DP && (
-          <TextureThumbnail texture={BLANK_TEXTURE} style={styles.figure} />
+        hasIllustration && (
+          <TextureThumbnail
+            texture={BLANK_TEXTURE}
+            style={[styles.figure, { maxHeight: height * 0.4 }]}
+          />
         )
       }
     >

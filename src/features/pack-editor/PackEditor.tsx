@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EntryListHeading } from './EntryListHeading';
 import { EntryMenuSheet } from './EntryMenuSheet';
@@ -21,6 +22,7 @@ import { BackButton, Header } from '../../ui/Header';
 import { ProgressOverlay } from '../../ui/ProgressOverlay';
 import { Screen } from '../../ui/Screen';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
+import { useIsShortLandscape } from '../../ui/useIsShortLandscape';
 import { useTask } from '../../ui/useTask';
 import { getPackTitle } from '../packs';
 import { SaveFailureNotice, SaveStatus } from '../save-status';
@@ -44,10 +46,31 @@ export function PackEditor({ storedPack, onMoveEntry }: PackEditorProps): ReactE
     scrollToFirstError,
   );
   const isKeyboardVisible = useIsKeyboardVisible();
+  const hasButtonsInHeader = useIsShortLandscape();
+  const { bottom } = useSafeAreaInsets();
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
   const menuIndex = pack.entries.findIndex((entry) => entry.id === menuEntryId);
 
-  const footer = (
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        isCompact
+        icon={Plus}
+        label="Add skins"
+        onPress={openAddMenu}
+        style={!hasButtonsInHeader && styles.addButton}
+      />
+      <Button
+        isCompact
+        variant={exportResult ? 'secondary' : 'primary'}
+        label="Export .mcpack"
+        isBusy={exportStatus !== null}
+        onPress={exportPack}
+        style={!hasButtonsInHeader && styles.exportButton}
+      />
+    </View>
+  );
+  const footer = (exportResult || !hasButtonsInHeader) && (
     <View style={[styles.column, styles.footer]}>
       {exportResult && (
         <ExportResultCard
@@ -56,28 +79,23 @@ export function PackEditor({ storedPack, onMoveEntry }: PackEditorProps): ReactE
           onDismiss={dismissResult}
         />
       )}
-      <View style={styles.buttons}>
-        <Button icon={Plus} label="Add skins" onPress={openAddMenu} style={styles.addButton} />
-        <Button
-          variant={exportResult ? 'secondary' : 'primary'}
-          label="Export .mcpack"
-          isBusy={exportStatus !== null}
-          onPress={exportPack}
-          style={styles.exportButton}
-        />
-      </View>
+      {!hasButtonsInHeader && buttons}
     </View>
   );
+  const bottomInset = footer ? 0 : bottom;
 
   return (
     <Screen
+      overlayInset={bottomInset}
       avoidsKeyboard
       header={
         <Header
           title={getPackTitle(pack)}
           subtitle={<SaveStatus status={saveState.status} />}
           leading={<BackButton parentHref="/packs" />}
-        />
+        >
+          {hasButtonsInHeader && buttons}
+        </Header>
       }
       // On a small phone the footer would take the space that the keyboard leaves for the field.
       footer={!isKeyboardVisible && footer}
@@ -90,7 +108,7 @@ export function PackEditor({ storedPack, onMoveEntry }: PackEditorProps): ReactE
           keyExtractor={(entry) => entry.id}
           onReorder={onMoveEntry}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
+          contentContainerStyle={{ paddingBottom: SPACING.md + bottomInset }}
           ListHeaderComponent={
             <View style={[styles.column, styles.form]}>
               <PackFieldsForm
@@ -141,7 +159,6 @@ export function PackEditor({ storedPack, onMoveEntry }: PackEditorProps): ReactE
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  list: { paddingBottom: SPACING.md },
   column: {
     alignSelf: 'center',
     width: '100%',
@@ -151,7 +168,7 @@ const styles = StyleSheet.create({
   form: { gap: SPACING.md, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   row: { paddingVertical: SPACING.xs },
   footer: { gap: SPACING.md, paddingVertical: SPACING.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  addButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
-  exportButton: { flexGrow: 3, paddingHorizontal: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  addButton: { flexGrow: 1, flexShrink: 1, minHeight: 50, paddingHorizontal: SPACING.sm },
+  exportButton: { flexGrow: 3, flexShrink: 1, minHeight: 50, paddingHorizontal: SPACING.sm },
 });

@@ -26,7 +26,7 @@ interface OrbitGizmoProps {
   isolatedPart: BodyPart | null;
 }
 
-/** A drag orbits the model. A tap lists the sides in a column that leaves the model visible. */
+/** A drag orbits the model. A tap lists the sides in two columns, which fit a small phone. */
 export function OrbitGizmo({ cameras, isolatedPart }: OrbitGizmoProps): ReactElement {
   const styles = useStyles();
   const labels = getSideLabels(isolatedPart);
@@ -59,7 +59,7 @@ export function OrbitGizmo({ cameras, isolatedPart }: OrbitGizmoProps): ReactEle
       <Touchable
         key={label}
         aria-label={`${label} view`}
-        style={styles.choice}
+        style={side ? styles.choice : styles.tile}
         onPress={() => selectView(side)}
       >
         <Text variant="smallLabel" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -72,29 +72,32 @@ export function OrbitGizmo({ cameras, isolatedPart }: OrbitGizmoProps): ReactEle
   return (
     <>
       {isMenuOpen && (
-        <ScrollView persistentScrollbar style={styles.menu}>
-          {renderChoice('Reset', null)}
+        <ScrollView persistentScrollbar style={styles.menu} contentContainerStyle={styles.choices}>
           {MENU_SIDES.map((side) => renderChoice(labels[side], side))}
         </ScrollView>
       )}
-      <GestureDetector gesture={dragGesture}>
-        <View collapsable={false}>
-          <Touchable
-            aria-label="Turn view"
-            aria-expanded={isMenuOpen}
-            style={styles.tile}
-            onPress={() => !wasDragged.get() && setIsMenuOpen(!isMenuOpen)}
-          >
-            <GizmoCube cameras={cameras} />
-            <FacingSideLabel cameras={cameras} labels={labels} />
-          </Touchable>
-        </View>
-      </GestureDetector>
+      <View style={styles.row}>
+        {isMenuOpen && renderChoice('Reset', null)}
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <Touchable
+              aria-label="Turn view"
+              aria-expanded={isMenuOpen}
+              style={styles.tile}
+              onPress={() => !wasDragged.get() && setIsMenuOpen(!isMenuOpen)}
+            >
+              <GizmoCube cameras={cameras} />
+              <FacingSideLabel cameras={cameras} labels={labels} />
+            </Touchable>
+          </View>
+        </GestureDetector>
+      </View>
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: SPACING.xs, pointerEvents: 'box-none' },
   tile: {
     width: GIZMO_SIZE_DP,
     paddingBottom: 2,
@@ -105,12 +108,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   menu: {
     flexGrow: 0,
-    width: GIZMO_SIZE_DP,
+    width: 2 * GIZMO_SIZE_DP + SPACING.xs,
     marginBottom: SPACING.xs,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
   },
+  choices: { flexDirection: 'row', flexWrap: 'wrap' },
   choice: {
+    flexGrow: 1,
+    width: GIZMO_SIZE_DP,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 1,

@@ -45,12 +45,14 @@ interface ColorFormProps {
 }
 
 interface ColorSheetProps extends ColorFormProps {
+  dockedWidth: number | undefined;
   onOpenReference: (origin: ImageOrigin) => void;
   onHeightChange: (height: number) => void;
   onDismiss: () => void;
 }
 
 export function ColorSheet({
+  dockedWidth,
   onOpenReference,
   onHeightChange,
   onDismiss,
@@ -60,7 +62,13 @@ export function ColorSheet({
   if (isChoosingOrigin)
     return <ReferenceOriginSheet onChoose={onOpenReference} onDismiss={onDismiss} />;
   return (
-    <Sheet title="Color" hasScrim={false} onHeightChange={onHeightChange} onDismiss={onDismiss}>
+    <Sheet
+      title="Color"
+      hasScrim={false}
+      dockedWidth={dockedWidth}
+      onHeightChange={onHeightChange}
+      onDismiss={onDismiss}
+    >
       <ColorForm
         {...formProps}
         onSubmit={onDismiss}
@@ -133,6 +141,7 @@ function ColorForm({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   preview: {
+    flexShrink: 1,
     width: 46,
     height: 46,
     borderWidth: 1,

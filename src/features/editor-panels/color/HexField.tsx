@@ -3,10 +3,13 @@ import { Platform } from 'react-native';
 
 import { formatHexColor, parseHexColor } from '../../../core/color/hexColor';
 import type { Color } from '../../../core/skin/types';
+import { DENSE_FONT_SCALE } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 
 /** Latin letters and digits whatever the user's language, and no word suggestions. */
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+/** Fits seven characters at the largest text scale. */
+const MIN_WIDTH_DP = 108;
 
 interface HexFieldProps {
   color: Color;
@@ -56,7 +59,8 @@ export function HexField({ color, onChange, onSubmit }: HexFieldProps): ReactEle
       keyboardType={KEYBOARD_TYPE}
       selectTextOnFocus
       enterKeyHint="done"
-      style={{ flex: 1 }}
+      maxFontSizeMultiplier={DENSE_FONT_SCALE}
+      style={{ flex: 1, minWidth: MIN_WIDTH_DP }}
     />
   );
 }

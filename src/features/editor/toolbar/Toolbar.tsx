@@ -15,6 +15,8 @@ import { useSetting } from '../session/sessionHooks';
 /** Leaves seven minimum-size targets on a 320-point screen. */
 const PADDING = 6;
 
+export const SIDE_TOOLBAR_WIDTH_DP = TOOL_IDS.length * MIN_TARGET_SIZE + 2 * SPACING.sm;
+
 interface ToolbarProps {
   editor: SkinEditor;
   placement: 'bottom' | 'side';
@@ -64,7 +66,7 @@ export const Toolbar = memo(function Toolbar({
 const useStyles = createThemedStyles(({ colors }) => ({
   bottom: { gap: PADDING, padding: PADDING },
   side: {
-    width: TOOL_IDS.length * MIN_TARGET_SIZE + 2 * SPACING.sm,
+    width: SIDE_TOOLBAR_WIDTH_DP,
     gap: SPACING.sm,
     padding: SPACING.sm,
     paddingBottom: 0,
