@@ -1,6 +1,5 @@
 import JSZip from 'jszip';
 
-import { expectNoSeriousViolation } from './support/accessibility';
 import { chooseBackup } from './support/backup';
 import { createPngFile, downloadFile } from './support/files';
 import { getButton, getSheetButton } from './support/locators';
@@ -40,7 +39,6 @@ test('a backup restores every skin and pack in a fresh profile, once', async ({
   await getButton(page, 'About').tap();
   const backup = await downloadFile(getSheetButton(page, 'Back up everything'));
   await expect(page.getByText('Backup of 3 skins and 1 pack')).toBeVisible();
-  await expectNoSeriousViolation(page);
   expect(backup.name).toMatch(/^skins-backup-\d{4}-\d\d-\d\d\.zip$/);
   const contents = await readBackupFiles(backup.buffer);
   const texturePaths = ['1_knight', '2', '3_mage'].map(

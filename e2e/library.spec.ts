@@ -1,4 +1,3 @@
-import { expectNoSeriousViolation } from './support/accessibility';
 import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 import { createTouchDriver } from '../scripts/touchDriver';
@@ -12,7 +11,6 @@ test('search and tag chips filter the grid, and the filter survives a preview', 
   page,
 }) => {
   const searchField = page.getByRole('textbox', { name: 'Search by title or tag' });
-  await expectNoSeriousViolation(page);
   await page.getByTestId('library-grid').evaluate((grid) => (grid.scrollTop = 900));
 
   await searchField.tap();

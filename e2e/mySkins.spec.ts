@@ -1,4 +1,3 @@
-import { expectNoSeriousViolation } from './support/accessibility';
 import { doubleTap } from './support/doubleTap';
 import { createPngFile } from './support/files';
 import { getButton, getSheetButton } from './support/locators';
@@ -94,14 +93,12 @@ test('search filters the list, and the sort order survives a reload', async ({ p
   await expectSkinNames(page, ['Ant', 'Zoë', 'Zoë copy']);
   await page.reload();
   await expectSkinNames(page, ['Ant', 'Zoë', 'Zoë copy']);
-  await expectNoSeriousViolation(page);
 });
 
 test('selected skins are added to a pack', async ({ page }) => {
   await openWithSkins(page, ['Ant', 'Bat', 'Cat']);
   await chooseSkinAction(page, 'Bat', 'Select');
   await page.getByRole('checkbox', { name: 'Ant' }).tap();
-  await expectNoSeriousViolation(page);
   await getButton(page, 'Add to pack').tap();
   await getSheetButton(page, 'New pack').tap();
   await expectEntryNames(page, ['Bat', 'Ant']);

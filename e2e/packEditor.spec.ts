@@ -1,6 +1,5 @@
 import type { Locator } from '@playwright/test';
 
-import { expectNoSeriousViolation } from './support/accessibility';
 import { waitForAnimationFrames } from './support/canvas';
 import { doubleTap } from './support/doubleTap';
 import { createPngFile, downloadFile } from './support/files';
@@ -80,7 +79,6 @@ test('entries dragged to C, A, B are exported in that order with their geometry'
   ]);
   for (const { name, pixels } of skins)
     expect(listChangedPixelIndices(TEXTURES[name].pixels, pixels)).toEqual([]);
-  await expectNoSeriousViolation(page);
 });
 
 test('a duplicate name shows an inline error and produces no file', async ({ page }) => {

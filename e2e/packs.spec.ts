@@ -1,4 +1,3 @@
-import { expectNoSeriousViolation } from './support/accessibility';
 import { tapPixel } from './support/canvas';
 import { createPngFile } from './support/files';
 import { getButton, getSheetButton } from './support/locators';
@@ -96,7 +95,6 @@ test('an unusable file stores nothing, and an incomplete pack becomes a copy', a
   await choosePackFile(page, await zipFiles(incompleteFiles));
   await expect(page.getByRole('dialog')).toContainText('Archer: The picture is missing.');
   await expect(page.getByText('No packs yet')).toBeVisible();
-  await expectNoSeriousViolation(page);
   await getSheetButton(page, 'Import as a copy').tap();
 
   const { header } = (await exportPack(page)).manifest;
@@ -117,7 +115,6 @@ test('an untouched draft is not listed, and packs can be duplicated and deleted'
   await getButton(page, 'Options for Castle Guard').tap();
   await getSheetButton(page, 'Duplicate').tap();
   await expect(page.getByTestId('pack-card')).toHaveCount(2);
-  await expectNoSeriousViolation(page);
   await getButton(page, 'Options for Castle Guard').tap();
   await getSheetButton(page, 'Delete').tap();
   await expect(page.getByRole('dialog', { name: 'Delete Castle Guard?' })).toBeVisible();

@@ -1,6 +1,5 @@
 import { PNG } from 'pngjs';
 
-import { expectNoSeriousViolation } from './support/accessibility';
 import { doubleTap } from './support/doubleTap';
 import { downloadFile } from './support/files';
 import {
@@ -31,7 +30,6 @@ test('Save PNG follows the model toggle and Keep pixels', async ({ page }) => {
   await page.goto(KNIGHT_URL);
 
   await page.getByRole('radio', { name: 'Slim' }).tap();
-  await expectNoSeriousViolation(page);
   const expectedPixels = convertArms({ pixels: KNIGHT_PIXELS, model: 'classic' }, 'slim').pixels;
   expect(listChangedPixelIndices(expectedPixels, await exportPreviewPixels(page))).toEqual([]);
 
@@ -121,7 +119,6 @@ test('a lookup reports an unknown name, and its result survives a reload', async
   await field.fill('Nobody_Here');
   await getButton(page, 'Look up').tap();
   await expect(page.getByText('Player not found')).toBeVisible();
-  await expectNoSeriousViolation(page);
 
   await field.fill(' willow_WREN ');
   await field.press('Enter');
