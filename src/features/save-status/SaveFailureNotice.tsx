@@ -6,6 +6,7 @@ import type { SaveState } from '../../core/createAutosaver';
 import { Banner } from '../../ui/Banner';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { describeError } from '../../ui/describeError';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface SaveFailureNoticeProps {
   saveState: SaveState;
@@ -19,6 +20,7 @@ export function SaveFailureNotice({
 }: SaveFailureNoticeProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  useAnnouncement(saveState.status === 'failed' ? describeError(saveState.error).title : undefined);
   usePreventRemove(saveState.status === 'failed', ({ data }) => setBlockedAction(data.action));
 
   if (saveState.status !== 'failed') {
