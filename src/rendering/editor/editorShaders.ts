@@ -51,6 +51,8 @@ export const SKIN_FRAGMENT_SHADER = /* glsl */ `
 
   const vec3 DARK_LINE = vec3(0.03, 0.08, 0.06);
   const vec3 LIGHT_LINE = vec3(1.0);
+  const vec3 GRAY_LINE = vec3(0.7);
+  const vec3 LUMA_WEIGHTS = vec3(0.3, 0.59, 0.11);
 
   bool isInFootprint(vec2 center) {
     if (any(lessThan(center, vTexelBounds.xy)) || any(greaterThan(center, vTexelBounds.zw))) {
@@ -95,10 +97,12 @@ export const SKIN_FRAGMENT_SHADER = /* glsl */ `
       color = drawEdges(vec4(0.0), LIGHT_LINE, pixelDistances, vec4(0.7), opacities);
       color = drawEdges(color, DARK_LINE, pixelDistances, vec4(0.7), opacities.zwxy);
     } else if (vGridOpacity > 0.0) {
-      vec3 lineColor = dot(color.rgb, vec3(0.3, 0.59, 0.11)) > 0.25 ? DARK_LINE : LIGHT_LINE * 0.7;
+      vec3 lineColor = dot(color.rgb, LUMA_WEIGHTS) > 0.25 ? DARK_LINE : GRAY_LINE;
       color = drawEdges(color, lineColor, pixelDistances, vec4(0.4), gridOpacities);
     }
-    color = drawEdges(color, DARK_LINE, faceDistances, 0.4 + 0.7 * vEdgeOpacities, vEdgeOpacities);
+    // Without light edges, an unlit black skin is a flat silhouette.
+    vec3 edgeColor = isPainted && dot(paint.rgb, LUMA_WEIGHTS) < 0.13 ? GRAY_LINE : DARK_LINE;
+    color = drawEdges(color, edgeColor, faceDistances, 0.4 + 0.7 * vEdgeOpacities, vEdgeOpacities);
     if (kind == ${SURFACE_KINDS.dimmed}) color *= isPainted ? 0.35 : 0.16;
 
     if (isInFootprint(center)) {
