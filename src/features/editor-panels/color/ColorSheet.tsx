@@ -1,6 +1,7 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { HexField } from './HexField';
 import { HsvPicker } from './HsvPicker';
@@ -90,6 +91,9 @@ function ColorForm({
 }: ColorFormProps & { onSubmit: () => void; onRequestReference: () => void }): ReactElement {
   const styles = useStyles();
   const [color, setColor] = useState(initialColor);
+  const previewColor = useSharedValue(formatHexColor(color));
+  useEffect(() => previewColor.set(formatHexColor(color)), [previewColor, color]);
+  const previewStyle = useAnimatedStyle(() => ({ backgroundColor: previewColor.get() }));
   const tabProps = {
     color,
     height: useWindowDimensions().height < 700 ? 140 : 216,
@@ -113,7 +117,7 @@ function ColorForm({
   return (
     <>
       <View style={styles.row}>
-        <View style={[styles.preview, { backgroundColor: formatHexColor(color) }]} />
+        <Animated.View style={[styles.preview, previewStyle]} />
         <HexField color={color} onChange={tabProps.onChange} onSubmit={onSubmit} />
         <Button
           label="Reference"
@@ -129,7 +133,9 @@ function ColorForm({
         value={tab}
         onChange={onTabChange}
       />
-      {tab === 'hsv' && <HsvPicker {...tabProps} />}
+      {tab === 'hsv' && (
+        <HsvPicker {...tabProps} onPreview={(hexColor) => previewColor.set(hexColor)} />
+      )}
       {tab === 'presets' && (
         <SwatchSections {...swatchProps} createSections={createPresetSections} />
       )}

@@ -9,14 +9,17 @@ import { CORNER_RADIUS, MIN_TARGET_SIZE, SPACING } from '../../../ui/theme';
 interface HsvPickerProps {
   color: Color;
   height: number;
+  /** Called on each move of the finger, which covers the thumb's own color. */
+  onPreview: (hexColor: string) => void;
   /** Called when the finger lifts. */
   onChange: (color: Color) => void;
 }
 
-export function HsvPicker({ color, height, onChange }: HsvPickerProps): ReactElement {
+export function HsvPicker({ color, height, onPreview, onChange }: HsvPickerProps): ReactElement {
   return (
     <ColorPicker
       value={formatHexColor(color)}
+      onChangeJS={({ hex }) => onPreview(hex)}
       onCompleteJS={({ hex }) => onChange(parseHexColor(hex) ?? color)}
       sliderThickness={MIN_TARGET_SIZE}
       thumbSize={28}
