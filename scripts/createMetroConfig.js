@@ -1,4 +1,9 @@
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
+
+/** Inlining this file's imports would add a require call to every constant in the render loop. */
+const THREE_MODULE_PATH = path.join(path.dirname(require.resolve('three')), 'three.module.js');
 
 /** Returns the Metro configuration that the production and dev project roots share. */
 module.exports = function createMetroConfig(projectRoot) {
@@ -8,5 +13,12 @@ module.exports = function createMetroConfig(projectRoot) {
   // Babel inlines this value, but Metro's cache key omits it: without this line, an export would
   // contain the URL of an earlier export.
   config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+  // A module is evaluated at its first use, so a launch skips three, the codecs and unopened screens.
+  config.transformer.getTransformOptions = async () => ({
+    transform: {
+      experimentalImportSupport: true,
+      inlineRequires: { blockList: { [THREE_MODULE_PATH]: true } },
+    },
+  });
   return config;
 };

@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 
 import { PixelRatio, Platform, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
 import { PlatformError } from './PlatformError';
 import type { ImageSize } from '../core/png/pngChunks';
@@ -13,7 +14,6 @@ function hasSingleColor(pixels: Uint8Array): boolean {
 }
 
 export async function captureView(view: View, { width, height }: ImageSize): Promise<Uint8Array> {
-  const { captureRef } = await import('react-native-view-shot');
   // iOS takes the size in points; Android and the browser take it in pixels.
   const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
   const base64 = await captureRef(view, {

@@ -1,3 +1,4 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Image } from 'react-native';
 
 import { PlatformError } from './PlatformError';
@@ -13,7 +14,6 @@ function readImageSize(uri: string): Promise<ImageSize> {
 }
 
 async function renderScaledPng(uri: string, size: ImageSize, maxSidePx: number): Promise<string> {
-  const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');
   const context = ImageManipulator.manipulate(uri);
   try {
     const scale = maxSidePx / Math.max(size.width, size.height);
