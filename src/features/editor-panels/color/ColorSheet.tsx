@@ -73,7 +73,10 @@ export function ColorSheet({
       <ColorForm
         {...formProps}
         onSubmit={onDismiss}
-        onRequestReference={() => setIsChoosingOrigin(true)}
+        onRequestReference={() => {
+          setIsChoosingOrigin(true);
+          onHeightChange(0);
+        }}
       />
     </Sheet>
   );
