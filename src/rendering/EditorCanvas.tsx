@@ -25,7 +25,7 @@ interface EditorCanvasProps extends DisplayOptions {
 }
 
 /** Space at the lower left for the screen's body part control. */
-const PART_CONTROL_WIDTH_DP = 60;
+const PART_CONTROL_WIDTHS_DP = { buttonOnly: 60, withShowAll: 108 };
 
 /**
  * The paint surface, with its view controls at the lower right. It fills its parent. A new
@@ -88,6 +88,8 @@ export function EditorCanvas({
     cameras.frameSubject('2d', getEditorSubject('2d', model, zoomedLayer, zoomRequest.bodyPart));
   }, [cameras, model, zoomedLayer, zoomRequest]);
 
+  const paddingLeft =
+    PART_CONTROL_WIDTHS_DP[mode === '2d' && hiddenParts.length > 0 ? 'withShowAll' : 'buttonOnly'];
   return (
     <GlSurface
       testID="editor-canvas"
@@ -96,7 +98,7 @@ export function EditorCanvas({
       machine={controller.machine}
     >
       {mode === '2d' && <PartLabels cameras={cameras} model={model} layer={layer} />}
-      <View testID="editor-viewport" style={[styles.viewport, { top, bottom, left }]}>
+      <View testID="editor-viewport" style={[styles.viewport, { top, bottom, left, paddingLeft }]}>
         {mode === '3d' ? (
           <OrbitGizmo cameras={cameras} isolatedPart={isolatedPart} />
         ) : (
@@ -118,7 +120,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     padding: SPACING.sm,
-    paddingLeft: PART_CONTROL_WIDTH_DP,
     pointerEvents: 'box-none',
   },
 });

@@ -58,6 +58,7 @@ export function PaintSurface({
       </View>
       <BodyPartsControl
         hiddenParts={hiddenParts}
+        isHorizontal={mode === '2d'}
         isExpanded={isDiagramOpen}
         onExpandedChange={setIsDiagramOpen}
         onChange={(parts) => updatePaintScope({ skinId: editor.skinId, hiddenParts: parts })}

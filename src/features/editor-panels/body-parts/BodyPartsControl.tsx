@@ -23,6 +23,8 @@ const ACTION_OPTIONS = [
 
 interface BodyPartsControlProps {
   hiddenParts: readonly BodyPart[];
+  /** A row of buttons stays below the 2D texture, and a column beside the 3D model. */
+  isHorizontal: boolean;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
   onChange: (hiddenParts: BodyPart[]) => void;
@@ -31,6 +33,7 @@ interface BodyPartsControlProps {
 /** Floats at the lower left of its parent, and expands to a diagram that hides or isolates parts. */
 export function BodyPartsControl({
   hiddenParts,
+  isHorizontal,
   isExpanded,
   onExpandedChange,
   onChange,
@@ -67,7 +70,7 @@ export function BodyPartsControl({
           />
         </View>
       )}
-      <View style={[styles.buttons, isExpanded && styles.buttonRow]}>
+      <View style={[styles.buttons, (isHorizontal || isExpanded) && styles.buttonRow]}>
         <Touchable
           aria-label="Body parts"
           aria-expanded={isExpanded}
@@ -103,7 +106,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surface,
   },
-  // A column keeps to the edge of the surface, clear of an isolated limb.
   buttons: { flexDirection: 'column-reverse', gap: SPACING.xs, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row' },
   label: { paddingHorizontal: SPACING.xs, textAlign: 'center' },
