@@ -12,7 +12,7 @@ test('a second tab explains itself, and reloads once the first is closed', async
   await expect(page.getByText('No skins yet')).toBeVisible();
   const secondPage = await context.newPage();
   await secondPage.goto('/skins');
-  await expect(secondPage.getByText('Open in another tab')).toBeVisible();
+  await expect(secondPage.getByText('Already open in another tab')).toBeVisible();
   await page.close();
   await getButton(secondPage, 'Reload').tap();
   await expect(secondPage.getByText('No skins yet')).toBeVisible();

@@ -41,7 +41,7 @@ const DESCRIPTIONS: Record<string, ErrorDescription | undefined> = {
     detail: 'A newer version saved your skins. They are safe, and will open after the update.',
   },
   DATABASE_IN_USE: {
-    title: 'Open in another tab',
+    title: 'Already open in another tab',
     detail: 'Close the other tab, then reload this one.',
   },
   PERMISSION_DENIED: {

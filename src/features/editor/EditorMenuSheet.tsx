@@ -1,6 +1,6 @@
-import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
