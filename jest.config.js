@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const transformIgnorePatterns = [
   '/node_modules/(?!(@?react-native|@?expo|standard-navigation|react-redux|@reduxjs|immer|@shopify|@gorhom|three|jsonc-parser|reanimated-))',
   '/node_modules/react-native-worklets/plugin/',
@@ -31,6 +33,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // Jest's default leaves one of two cores idle. The cap bounds the PostgreSQL connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     {

@@ -22,7 +22,7 @@ const DISABLED_CHROMIUM_FEATURES = [
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: ['./e2e/support/setUpDemoBuild.ts'],
+  globalSetup: './e2e/support/setUpWebBuilds.ts',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -120,7 +120,10 @@ test('keyboard shortcuts act on the editor, but not while a sheet is open', asyn
   await expect(getSwitch(page, 'Symmetry')).toBeChecked();
 
   await getButton(page, /^Current color/).tap();
-  await page.getByRole('dialog').getByRole('textbox').clear();
+  const hexField = page.getByLabel('Hex color');
+  await hexField.tap();
+  await expect(hexField).toHaveJSProperty('selectionStart', 0);
+  await expect(hexField).toHaveJSProperty('selectionEnd', 7);
   await page.keyboard.type('be4');
   await getSheetButton(page, 'Close').tap();
   await expect(getButton(page, 'Current color #BBEE44')).toBeVisible();

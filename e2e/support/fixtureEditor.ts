@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createPngFile } from './files';
+import { openEditor } from './editor';
 import { installGlInstrumentation, waitUntilGlIdle } from './glInstrumentation';
-import { exportEditorPixels, importSkins } from './skins';
+import { exportEditorPixels } from './skins';
 import { getPixelX, getPixelY } from '../../src/core/skin/pixels';
 import type { SkinModel } from '../../src/core/skin/types';
 import { createSkinFixture, listChangedPixelIndices } from '../../test/skinFixtures';
@@ -11,8 +11,7 @@ import { createSkinFixture, listChangedPixelIndices } from '../../test/skinFixtu
 export async function openFixtureEditor(page: Page, model: SkinModel = 'classic') {
   const { pixels } = createSkinFixture(model);
   await installGlInstrumentation(page);
-  await page.goto('/skins');
-  await importSkins(page, [createPngFile('fixture.png', pixels)]);
+  await openEditor(page, pixels);
   await waitUntilGlIdle(page);
   return {
     pixels,

@@ -32,17 +32,19 @@ async function selectAllRows() {
   ];
 }
 
-test('drafts that were never edited are not listed and do not accumulate', async () => {
+test('drafts that were never edited are not listed, and last for one launch', async () => {
   const editedId = await repository.createDraft();
   await repository.saveText(editedId, { fields: { creator: 'Fox' } });
   await repository.createDraft();
-  await repository.createDraft();
+  await connection.execute("UPDATE packs SET updated_at = '2020-01-01' WHERE revision = 0");
+  const draftIds = [await repository.createDraft(), await repository.createDraft()];
 
   expect((await repository.listPacks()).items).toMatchObject([
     { id: editedId, entryCount: 0, coverEntries: [] },
     { id: packId, entryCount: 3, coverEntries: entryIds.map((id) => ({ id })) },
   ]);
-  expect(await connection.execute('SELECT id FROM packs')).toHaveLength(3);
+  const draftRows = await connection.execute('SELECT id FROM packs WHERE revision = 0');
+  expect(draftRows.map(({ id }) => id)).toEqual(draftIds);
 });
 
 test('text is stored as typed, and other fields keep their values', async () => {

@@ -37,8 +37,8 @@ export interface PackRepository extends PackEntryRepository {
   getPack(packId: string): Promise<SkinPack>;
   hasPackUuid(packUuid: string): Promise<boolean>;
   /**
-   * Creates an empty pack, which is listed only after its first edit. It replaces an earlier draft
-   * that was never edited.
+   * Creates an empty pack, which is listed only after its first edit. It deletes the unedited
+   * drafts of earlier launches. One from this launch may have text that is waiting to be saved.
    */
   createDraft(): Promise<string>;
   /** Creates an unnamed pack with entries. */
@@ -58,6 +58,8 @@ export interface PackRepository extends PackEntryRepository {
 }
 
 export function createPackRepository(database: Database, createUuid: () => string): PackRepository {
+  const launchedAt = new Date().toISOString();
+
   async function insertWithNewIds(
     transaction: SqlExecutor,
     pack: Omit<SkinPack, 'id' | 'updatedAt'>,
@@ -97,8 +99,9 @@ export function createPackRepository(database: Database, createUuid: () => strin
     createDraft: () =>
       database.runTransaction([], async (transaction) => {
         await transaction.execute(
-          `DELETE FROM packs WHERE revision = 0
+          `DELETE FROM packs WHERE revision = 0 AND updated_at < ?
           AND NOT EXISTS (SELECT 1 FROM pack_entries WHERE pack_id = packs.id)`,
+          [launchedAt],
         );
         const packId = await insertEmptyPack(transaction);
         await transaction.execute('UPDATE packs SET revision = 0 WHERE id = ?', [packId]);

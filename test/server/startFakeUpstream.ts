@@ -15,8 +15,6 @@ interface PlayerOptions {
   textureUrl?: string;
 }
 
-export type FakeUpstream = Awaited<ReturnType<typeof startFakeUpstream>>;
-
 /** Imitates the three public player services, as community documentation describes them. */
 export async function startFakeUpstream() {
   const bodies = new Map<string, string | Buffer>();
