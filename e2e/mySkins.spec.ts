@@ -22,7 +22,7 @@ test.describe(() => {
   // The app opens on the Library, whose downloads fail when the connection ends.
   test.use({ allowedConsoleErrors: /ERR_INTERNET_DISCONNECTED/ });
 
-  test('acceptance check 1: a fresh offline install shows both empty states and no sign-in', async ({
+  test('a fresh offline install shows both empty states and no sign-in', async ({
     page,
     context,
   }) => {

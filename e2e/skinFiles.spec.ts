@@ -42,9 +42,7 @@ async function dropFiles(page, files) {
   await page.dispatchEvent('body', 'drop', { dataTransfer });
 }
 
-test('acceptance check 2: a 64×32 file becomes a 64×64 skin with both arms and legs', async ({
-  page,
-}) => {
+test('a 64×32 file becomes a 64×64 skin with both arms and legs', async ({ page }) => {
   await page.goto('/skins');
   await importSkins(page, [LEGACY_FILE]);
   await expect(page.getByTestId('editor-canvas')).toBeVisible();
@@ -67,7 +65,7 @@ test('acceptance check 2: a 64×32 file becomes a 64×64 skin with both arms and
   await expect(getButton(page, 'Legacy').getByTestId('thumbnail')).toBeVisible();
 });
 
-test('acceptance check 3: a 100×100 file is refused and creates no record', async ({ page }) => {
+test('a 100×100 file is refused and creates no record', async ({ page }) => {
   await page.goto('/skins');
   await importSkins(page, [WRONG_SIZE_FILE]);
   await expect(page.getByText('Must be 64×64 or 64×32', { exact: true })).toBeVisible();

@@ -11,13 +11,13 @@ import { StartupErrorScreen } from './errorScreens';
 import { useRenderingPreload } from '../rendering/useRenderingPreload';
 import type { Services } from '../services/useServices';
 import type { Sources } from '../sources/types';
-import { ColorSchemeContext, FONT_FAMILIES } from '../ui/theme';
+import { ColorSchemeContext, FONT_NAMES } from '../ui/theme';
 
 const routeContext = require.context('../app');
 
 const FONTS = {
-  [FONT_FAMILIES.body]: Barlow_500Medium,
-  [FONT_FAMILIES.label]: BarlowSemiCondensed_600SemiBold,
+  [FONT_NAMES.body]: Barlow_500Medium,
+  [FONT_NAMES.label]: BarlowSemiCondensed_600SemiBold,
 };
 
 type StartupResult = { services: Services } | { error: unknown };

@@ -17,7 +17,7 @@ interface SkinViewerProps {
   isOuterVisible: boolean;
   /** `walk` and `wave` are animations; with reduced motion they are still poses. */
   poseId: PoseId;
-  /** The view that contains only the 3D image, on a transparent background, for `captureView`. */
+  /** The view that contains the 3D image and no control, for `captureView`. */
   captureRef?: Ref<View>;
 }
 

@@ -82,7 +82,15 @@ export const MAX_CONTENT_WIDTH = 640;
 /** Invisible. On Android, gesture-handler passes touches through a view that has no background. */
 export const TOUCH_BLOCKING_COLOR = '#00000001';
 
-export const FONT_FAMILIES = { body: 'Barlow_500Medium', label: 'BarlowSemiCondensed_600SemiBold' };
+export const FONT_NAMES = { body: 'Barlow_500Medium', label: 'BarlowSemiCondensed_600SemiBold' };
+
+/** A browser would draw the scripts that Barlow lacks in a serif font. */
+const FONT_FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
+
+export const FONT_FAMILIES = {
+  body: FONT_NAMES.body + FONT_FALLBACK,
+  label: FONT_NAMES.label + FONT_FALLBACK,
+};
 
 export const TYPOGRAPHY = {
   display: { fontFamily: FONT_FAMILIES.label, fontSize: 30 },

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, Platform, StyleSheet, View } from 'react-native';
 
 import type { FrameSource } from './FrameRenderer';
 import { GlContextView } from './GlContextView';
@@ -12,13 +12,16 @@ import { EmptyState } from '../../ui/EmptyState';
 import { createThemedStyles } from '../../ui/theme';
 import { PointerSurface } from '../input/PointerSurface';
 
+/** In the browser, view-shot makes transparent pixels white. */
+const CAPTURES_BACKGROUND = Platform.OS === 'web';
+
 interface GlSurfaceProps {
   source: FrameSource;
   machine: GestureMachine;
   /** The accessible name of the image. */
   label: string;
   testID: string;
-  /** Receives the view that contains only the GL image. */
+  /** Receives the view that contains the GL image and no control. */
   captureRef?: Ref<View>;
   /** Shown through the transparent parts of the image. */
   background?: ReactNode;
@@ -56,8 +59,13 @@ export function GlSurface({
 
   return (
     <View testID={testID} style={styles.surface} onLayout={handleLayout}>
-      {background}
-      <View ref={captureRef} collapsable={false} style={StyleSheet.absoluteFill}>
+      {!CAPTURES_BACKGROUND && background}
+      <View
+        ref={captureRef}
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, CAPTURES_BACKGROUND && styles.surface]}
+      >
+        {CAPTURES_BACKGROUND && background}
         {size && (
           // expo-gl fixes the size of the drawing buffer when it creates the context.
           <GlErrorBoundary
