@@ -13,11 +13,12 @@ module.exports = function createMetroConfig(projectRoot) {
   // Babel inlines this value, but Metro's cache key omits it: without this line, an export would
   // contain the URL of an earlier export.
   config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
-  // A module is evaluated at its first use, so a launch skips three, the codecs and unopened screens.
-  config.transformer.getTransformOptions = async () => ({
+  // A phone evaluates a module at its first use, so a launch skips three, the codecs and unopened
+  // screens. A browser would also compile it then, which delays opening the first skin.
+  config.transformer.getTransformOptions = async (_entryPaths, { platform }) => ({
     transform: {
       experimentalImportSupport: true,
-      inlineRequires: { blockList: { [THREE_MODULE_PATH]: true } },
+      inlineRequires: platform !== 'web' && { blockList: { [THREE_MODULE_PATH]: true } },
     },
   });
   return config;

@@ -8,7 +8,6 @@ import { useColorScheme } from 'react-native';
 import { AppProviders } from './AppProviders';
 import { createServices } from './createServices';
 import { StartupErrorScreen } from './errorScreens';
-import { useRenderingPreload } from '../rendering/useRenderingPreload';
 import type { Services } from '../services/useServices';
 import type { Sources } from '../sources/types';
 import { ColorSchemeContext, FONT_NAMES } from '../ui/theme';
@@ -38,7 +37,6 @@ export function AppRoot({ sources }: { sources: Sources }): ReactElement | null 
       (error: unknown) => setResult({ error }),
     );
   }, [sources]);
-  useRenderingPreload(result !== null);
 
   if (!result || !(areFontsLoaded || fontError)) return null;
   return (
