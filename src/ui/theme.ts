@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { type ColorSchemeName, StyleSheet, type TextStyle } from 'react-native';
+import { type ColorSchemeName, Platform, StyleSheet, type TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#F1F4EE',
