@@ -1,3 +1,7 @@
+// Must precede the picker, which otherwise defines the browser's setImmediate as setTimeout.
+// JSZip schedules every step with it, and would take ten times as long.
+import 'setimmediate';
+
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';

@@ -42,7 +42,8 @@ export function createSessionManager(
   const { editHistoryRepository, settingsRepository, playLightHaptic } = services;
   const sessions = new Map<string, Session>();
   const referenceCounts = new Map<string, number>();
-  let settingsPromise: Promise<void> | undefined;
+  // Started at launch, so that opening the first skin does not wait for it.
+  const settingsPromise = persistSettings(store, settingsRepository);
 
   function addReferences(skinId: string, delta: number): void {
     const referenceCount = (referenceCounts.get(skinId) ?? 0) + delta;
@@ -89,7 +90,6 @@ export function createSessionManager(
   return {
     async openSession(skinId) {
       addReferences(skinId, 1);
-      settingsPromise ??= persistSettings(store, settingsRepository);
       await settingsPromise;
       const { skin, history } = await editHistoryRepository.getSkinWithHistory(skinId);
       const session = sessions.get(skinId) ?? addSession(skin, history);
