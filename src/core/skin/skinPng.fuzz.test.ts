@@ -1,11 +1,11 @@
+import { TEXTURE_BYTE_LENGTH } from './pixels';
+import { decodeSkinPng } from './skinPng';
 import {
   assertParserIsTotal,
   createMutatedBytesArbitrary,
   FUZZ_TIMEOUT_MS,
 } from '../../../test/fuzzing';
 import { assemblePng, createPngChunk, createPngHeader } from '../../../test/pngFixtures';
-import { TEXTURE_BYTE_LENGTH } from './pixels';
-import { decodeSkinPng } from './skinPng';
 
 const PALETTE_HEADER = createPngHeader({ height: 32, colorType: 3 });
 const assemblePalettePng = (header) =>

@@ -1,6 +1,3 @@
-import { parsePixelGrid, readPixelGrid, writePixelGrid } from '../../../test/pixelGrid';
-import { createSkinFixture } from '../../../test/skinFixtures';
-import { decodePng, encodePng } from '../png/pngCodec';
 import { listUnpaintedPixelIndices } from './exportedPixels';
 import {
   createBlankPixels,
@@ -16,6 +13,9 @@ import {
   listBodyPartPixelIndices,
   listLayerPixelIndices,
 } from './uvLayout';
+import { parsePixelGrid, readPixelGrid, writePixelGrid } from '../../../test/pixelGrid';
+import { createSkinFixture } from '../../../test/skinFixtures';
+import { decodePng, encodePng } from '../png/pngCodec';
 
 const HAT_INDEX = getPixelIndex(40, 8);
 const FACE_INDEX = getPixelIndex(8, 8);

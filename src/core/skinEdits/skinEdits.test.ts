@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { clearBodyParts, copyLimbMirrored, takeBodyParts } from './bodyPartEdits';
+import { convertArms, doesArtFitModel } from './convertArms';
+import { fillUnpaintedPixels } from './fillUnpaintedPixels';
 import { parsePixelGrid, readPixelGrid, writePixelGrid } from '../../../test/pixelGrid';
 import { createSkinFixture, listChangedPixelIndices } from '../../../test/skinFixtures';
 import { detectModel } from '../skin/detectModel';
@@ -7,9 +10,6 @@ import { listUnpaintedPixelIndices } from '../skin/exportedPixels';
 import { createBlankPixels } from '../skin/pixels';
 import { BODY_PARTS, LAYERS, SKIN_MODELS } from '../skin/types';
 import { getFace, getFaceAtPixel } from '../skin/uvLayout';
-import { clearBodyParts, copyLimbMirrored, takeBodyParts } from './bodyPartEdits';
-import { convertArms, doesArtFitModel } from './convertArms';
-import { fillUnpaintedPixels } from './fillUnpaintedPixels';
 
 /** Paints the first row of a part's four upright faces: right, front, left, back. */
 function createTexture(model, layer, bodyPart, row) {
