@@ -48,7 +48,7 @@ function applyPose(position: Vector, bodyPart: BodyPart): Vector {
 }
 
 /** An orthographic view from the front, above, and the character's right. */
-function projectPosition([x, y, z]: Vector): ImageVector {
+function projectToImage([x, y, z]: Vector): ImageVector {
   const [viewZ, viewX] = rotatePair(z, x, YAW_RADIANS);
   const [viewY] = rotatePair(y - CENTER_HEIGHT, viewZ, PITCH_RADIANS);
   return [
@@ -60,7 +60,7 @@ function projectPosition([x, y, z]: Vector): ImageVector {
 function projectFace(face: Face, model: SkinModel): ProjectedFace {
   const quad = getFaceQuad(face, model, '3d');
   const projectTexel = (column: number, row: number): ImageVector =>
-    projectPosition(applyPose(getQuadPosition(quad, column, row), face.bodyPart));
+    projectToImage(applyPose(getQuadPosition(quad, column, row), face.bodyPart));
   const origin = projectTexel(0, 0);
   const getOffset = ([x, y]: ImageVector): ImageVector => [x - origin[0], y - origin[1]];
   return {

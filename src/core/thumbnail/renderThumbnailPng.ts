@@ -26,7 +26,7 @@ const SHADING_FACTORS: Record<FaceSide, ChannelFactors> = {
 
 const projectedFacesByModel: Partial<Record<SkinModel, ProjectedFace[]>> = {};
 
-function shadeColor(color: Color, factors: ChannelFactors): Color {
+function multiplyColor(color: Color, factors: ChannelFactors): Color {
   const red = Math.min(255, (color >>> 24) * factors[0]);
   const green = Math.min(255, ((color >>> 16) & 0xff) * factors[1]);
   const blue = Math.min(255, ((color >>> 8) & 0xff) * factors[2]);
@@ -43,9 +43,9 @@ function listShadedColors(pixels: Uint8Array, { face, columnCount }: ProjectedFa
   const factors = SHADING_FACTORS[face.side];
   return face.pixelIndices.map((pixelIndex, texelIndex) => {
     const color = getPixelColor(pixels, pixelIndex);
-    if ((color & 0xff) > 0) return shadeColor(color, factors);
+    if ((color & 0xff) > 0) return multiplyColor(color, factors);
     if (face.layer === 'outer') return TRANSPARENT;
-    return shadeColor(getCheckerColor(texelIndex, columnCount), factors);
+    return multiplyColor(getCheckerColor(texelIndex, columnCount), factors);
   });
 }
 

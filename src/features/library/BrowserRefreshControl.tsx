@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 
+import { clamp } from '../../core/clamp';
 import { Icon } from '../../ui/Icon';
 import { CORNER_RADIUS, createThemedStyles, MIN_TARGET_SIZE, useTheme } from '../../ui/theme';
 
@@ -48,7 +49,7 @@ export function BrowserRefreshControl({
     const pull = pullRef.current;
     if (!pull) return;
     const offset = (touches[0].pageY - pull.startY) * DRAG_RATIO;
-    pull.offset = Math.max(0, Math.min(offset, MAX_OFFSET_DP));
+    pull.offset = clamp(offset, 0, MAX_OFFSET_DP);
     setPullOffset(pull.offset);
   }
 
